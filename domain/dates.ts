@@ -1,0 +1,65 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { format } from 'date-fns/format';
+import { isExists } from 'date-fns/isExists';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day as `yyyy-MM-dd`. It has no time zone and is never converted between zones. */
+export type Day = string;
+
+const MONTHS = 'january february march april may june july august september october november december'.split(
+  ' ',
+);
+
+const local = (when: Date | string): Date => (typeof when === 'string' ? parseISO(when) : when);
+
+/** The day on which an instant falls on this device. A day is returned as it is. */
+export const dayOf = (when: Date | string): Day => format(local(when), 'yyyy-MM-dd');
+
+export const plusDays = (day: Day, days: number): Day => dayOf(addDays(local(day), days));
+
+export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(local(to), local(from));
+
+/** Completed years. Noon keeps old daylight-saving changes at midnight out of it. */
+export const ageOn = (dob: Day, day: Day): number =>
+  differenceInYears(local(`${day}T12:00`), local(`${dob}T12:00`));
+
+/** 7 Jan 2027 */
+export const formatDay = (when: Date | string): string => format(local(when), 'd MMM yyyy');
+
+/** 7 Jan, with the year only once it could be mistaken. */
+export const formatShortDay = (when: Date | string, today: Day): string =>
+  Math.abs(daysBetween(dayOf(when), today)) < 300 ? format(local(when), 'd MMM') : formatDay(when);
+
+/** Thursday 7 January */
+export const formatWeekday = (when: Date | string): string => format(local(when), 'EEEE d MMMM');
+
+/** 9:40 am */
+export const formatTime = (when: Date | string): string => format(local(when), 'h:mm aaa');
+
+/** 7 Jan 2027, 9:40 am */
+export const formatMoment = (when: Date | string): string => `${formatDay(when)}, ${formatTime(when)}`;
+
+function monthNumber(word: string): number {
+  if (/^\d{1,2}$/.test(word)) return Number(word);
+  return word.length < 3 ? 0 : MONTHS.findIndex((name) => name.startsWith(word)) + 1;
+}
+
+/**
+ * Reads a date as people here type it: day first with any separator or none, a month name, or ISO.
+ * A two-digit year gives null, because 1926 and 2026 are both plausible birth years.
+ */
+export function parseTypedDay(text: string): Day | null {
+  const parts = text
+    .trim()
+    .toLowerCase()
+    .replace(/^(\d{2})(\d{2})(\d{4})$/, '$1 $2 $3')
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .match(/\d+|[a-z]+/g);
+  if (parts?.length !== 3) return null;
+  const [day = '', month = '', year = ''] = /^\d{4}$/.test(parts[0]) ? parts.reverse() : parts;
+  if (!/^\d{4}$/.test(year)) return null;
+  const date = [Number(year), monthNumber(month) - 1, Number(day)] as const;
+  return isExists(...date) ? dayOf(new Date(...date, 12)) : null;
+}

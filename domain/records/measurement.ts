@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { dayOf, type Day } from '../dates';
+import { between, id, instant, prose } from '../schema';
+
+export const heightCm = between(50, 250, 'cm');
+export const weightKg = between(2, 350, 'kg');
+
+export const measurementSchema = z
+  .object({
+    clientId: id,
+    takenAt: instant,
+    heightCm: heightCm.nullish(),
+    weightKg: weightKg.nullish(),
+    /** The body's hip width when seated, not a chair's. */
+    seatWidthCm: between(10, 100, 'cm').nullish(),
+    /** The body's length from buttock to the back of the knee. */
+    seatDepthCm: between(10, 80, 'cm').nullish(),
+    notes: prose(2000).nullish(),
+  })
+  .refine((taken) => (taken.heightCm ?? taken.weightKg ?? taken.seatWidthCm ?? taken.seatDepthCm) != null, {
+    path: ['heightCm'],
+    message: 'Enter at least one measure.',
+  });
+export type MeasurementBody = z.infer<typeof measurementSchema>;
+
+export const measurementProblems = ({ takenAt }: MeasurementBody, today: Day): Record<string, string> =>
+  dayOf(takenAt) > today ? { takenAt: 'A measurement cannot be dated in the future.' } : {};
