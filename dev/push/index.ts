@@ -1,0 +1,3 @@
+import type { PushGateway } from '@/lib/push-gateway';
+
+export const push: PushGateway | undefined = undefined;

@@ -1,0 +1,3 @@
+import type { SampleSet } from '../sample-set';
+
+export const learning: SampleSet = {};

@@ -1,0 +1,63 @@
+import { userInfo } from 'node:os';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+/** Either of them, for queries that do not mind. */
+export type Queryable = NodePgDatabase;
+
+// An address without a user means the operating system's user, as it does for psql.
+pg.defaults.user ??= userInfo().username;
+// A date has no time zone. Left to pg it becomes local midnight and can move back a day.
+pg.types.setTypeParser(pg.types.builtins.DATE, (day) => day);
+
+export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, ...config });
+  // Without listeners, a dropped connection would end the process.
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+/**
+ * Superusers and table owners bypass row-level security, so every connection steps down to `pg_database_owner`,
+ * a built-in role that is neither and that the database's owner may always take.
+ */
+export function openDatabase(url: string, log: Logger): Database {
+  const address = new URL(url);
+  const options = `${address.searchParams.get('options') ?? ''} -c role=pg_database_owner -c timezone=UTC`;
+  address.searchParams.set('options', options.trim());
+  return drizzle(openPool({ connectionString: address.href }, log), { casing: 'snake_case' });
+}
+
+const bound = new WeakMap<pg.PoolClient, Transaction>();
+
+async function transact<T>(db: Database, opening: string, work: (tx: Transaction) => Promise<T>): Promise<T> {
+  const client = await db.$client.connect();
+  const tx = bound.get(client) ?? drizzle(client, { casing: 'snake_case' });
+  bound.set(client, tx);
+  let broken = false;
+  try {
+    await client.query(opening);
+    const result = await work(tx);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}
+
+export const inTransaction = <T>(db: Database, work: (tx: Transaction) => Promise<T>): Promise<T> =>
+  transact(db, 'BEGIN', work);
+
+/** A transaction in which row-level security shows this owner's rows. Outside one, it shows none. */
+export const asOwner = <T>(
+  db: Database,
+  ownerId: string,
+  work: (tx: Transaction) => Promise<T>,
+): Promise<T> => transact(db, `BEGIN; SET LOCAL app.owner_id = ${pg.escapeLiteral(ownerId)}`, work);

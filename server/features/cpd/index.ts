@@ -1,0 +1,3 @@
+import type { Feature } from '@server/lib/feature';
+
+export const cpdFeature: Feature = {};
