@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import type { Member, User } from '@domain/accounts/user';
+import { ConfirmHost } from '@/components/confirm';
+import { MeContext } from '@/lib/me';
+import { AccountProvider } from '@/providers/AccountProvider';
+import { deferred } from './deferred';
+import { SignedIn } from './SignedIn';
+
+const ProfileSetup = deferred(() => import('../profile-setup'));
+
+const isMember = (user: User): user is Member => user.profession !== null && user.region !== null;
+
+function Stage({ user }: { user: User }): ReactNode {
+  if (!isMember(user)) return <ProfileSetup user={user} />;
+  return (
+    <MeContext value={user}>
+      <SignedIn />
+    </MeContext>
+  );
+}
+
+export default function Account({ user }: { user: User }): ReactNode {
+  return (
+    <AccountProvider>
+      <Portal.Host>
+        <Stage user={user} />
+        <ConfirmHost />
+      </Portal.Host>
+    </AccountProvider>
+  );
+}

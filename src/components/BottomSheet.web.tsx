@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Overlay, type OverlayProps } from './Overlay';
+
+/** The phones' sheet would add its whole animation library to the web download. */
+export function BottomSheet(props: OverlayProps): ReactNode {
+  return <Overlay docked {...props} />;
+}

@@ -1,0 +1,32 @@
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { space } from '@/styles';
+import { PageInsetContext } from './page-context';
+import { useScrollMemory } from './use-scroll-memory';
+
+const Gap = (): ReactNode => <View style={styles.gap} />;
+
+/** A virtualised list that fills a `<Page scroll={false}>`. */
+export function PageList<T>({
+  ref,
+  ...props
+}: FlatListProps<T> & { ref?: Ref<FlatList<T> | null> }): ReactNode {
+  const list = useRef<FlatList<T>>(null);
+  useImperativeHandle<FlatList<T> | null, FlatList<T> | null>(ref, () => list.current);
+  const memory = useScrollMemory('list', (offset) =>
+    list.current?.scrollToOffset({ offset, animated: false }),
+  );
+  return (
+    <FlatList
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={[use(PageInsetContext), styles.content]}
+      {...memory}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, gap: { height: space.md } });

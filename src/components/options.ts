@@ -1,0 +1,12 @@
+import { keysOf } from '@domain/terms';
+import type { IconName } from './Icon';
+
+export type Option<T extends string | number = string> = {
+  value: T;
+  label: string;
+  detail?: string;
+  icon?: IconName;
+};
+
+export const optionsOf = <T extends string>(terms: Record<T, string>): Option<T>[] =>
+  keysOf(terms).map((value) => ({ value, label: terms[value] }));

@@ -1,0 +1,5 @@
+import { closeSession } from './auth.api';
+
+export function useSignOut(): () => Promise<void> {
+  return closeSession;
+}

@@ -1,0 +1,53 @@
+import type { AxiosAdapter, AxiosRequestConfig } from 'axios';
+import type { Paged } from '@domain/schema';
+import { createHttpClient, type HttpClient } from './http-client';
+import { exclusively } from './locks';
+import { forgetSession, useStanding } from './session';
+import { tokenVault } from './token-vault';
+
+let serverOrigin = '';
+let client: HttpClient;
+
+export function connectTo(origin: string, adapter?: AxiosAdapter): void {
+  serverOrigin = origin;
+  client = createHttpClient({
+    origin,
+    adapter,
+    vault: tokenVault,
+    exclusively,
+    onSessionEnded(accountId) {
+      if (useStanding.getState().user?.id === accountId) void forgetSession({ expired: true });
+    },
+  });
+}
+
+/** The full address of a picture or document that our server names by its path. */
+export const serverUrl = (url: string): string => (url.startsWith('/') ? serverOrigin + url : url);
+
+async function request<T>(config: AxiosRequestConfig): Promise<T> {
+  return (await client.send<T>(config, useStanding.getState().user?.id)).data;
+}
+
+/** Every page of a list. */
+async function all<T>(url: string, params?: object): Promise<T[]> {
+  const pages: T[][] = [];
+  let after: string | null = null;
+  do {
+    const page: Paged<T> = await request({ url, params: { ...params, after } });
+    pages.push(page.items);
+    after = page.next;
+  } while (after);
+  return pages.flat();
+}
+
+/** The API, as whoever is signed in. A failure is always an `ApiError`. */
+export const http = {
+  send: ((config, accountId) => client.send(config, accountId)) as HttpClient['send'],
+  request,
+  all,
+  get: <T>(url: string, params?: object): Promise<T> => request({ url, params }),
+  post: <T>(url: string, data: object = {}): Promise<T> => request({ method: 'POST', url, data }),
+  put: <T>(url: string, data: object = {}): Promise<T> => request({ method: 'PUT', url, data }),
+  patch: <T>(url: string, data: object): Promise<T> => request({ method: 'PATCH', url, data }),
+  delete: <T>(url: string): Promise<T> => request({ method: 'DELETE', url }),
+};

@@ -1,0 +1,6 @@
+export type AccountRoutes = {
+  Cpd: undefined;
+  Notifications: undefined;
+  Settings: undefined;
+  DealerApplication: undefined;
+};

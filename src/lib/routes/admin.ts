@@ -1,0 +1,3 @@
+export type AdminRoutes = {
+  Admin: undefined;
+};

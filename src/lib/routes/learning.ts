@@ -1,0 +1,5 @@
+export type LearningRoutes = {
+  Learning: undefined;
+  Course: { courseId: string };
+  Webinar: { webinarId: string };
+};

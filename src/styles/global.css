@@ -1,0 +1,25 @@
+html,
+body {
+  background: #f4f1e9;
+  text-rendering: geometricPrecision;
+  -webkit-font-smoothing: antialiased;
+}
+
+button,
+input,
+textarea {
+  text-rendering: inherit;
+}
+
+/* Two rings, so that focus shows on teal as well as on white. */
+:focus-visible:not(input, textarea, [tabindex='-1']) {
+  outline: 2px solid #111827;
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px #ffffff;
+}
+
+/* A field's frame shows its focus. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
