@@ -10,6 +10,7 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
+    baseURL: process.env.E2E_WEB_URL,
     launchOptions: { executablePath: findChromium(process.env.CHROMIUM_PATH) },
     locale: 'en-AU',
     timezoneId: 'Australia/Sydney',

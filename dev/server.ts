@@ -11,7 +11,10 @@ import { showMailbox, startMailbox } from './mailbox';
 import { addSamples } from './samples';
 
 // WEB_FOLDER serves an exported web app from this server in place of Expo's, as the browser tests do.
-const { PORT = '4000', RCT_METRO_PORT: WEB_PORT = '8081', WEB_FOLDER, SMTP_URL } = process.env;
+const WEB_FOLDER = process.env.WEB_FOLDER;
+const WEB_PORT = process.env.RCT_METRO_PORT ?? '8081';
+const PORT = process.env.PORT ?? '4000';
+const SMTP_URL = process.env.SMTP_URL;
 
 async function main(): Promise<void> {
   await createDevDatabaseIfMissing();

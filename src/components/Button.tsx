@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -26,7 +26,6 @@ function watch(context, problems) {
 
 /** Every test fails if a screen logs an error or a warning, or calls an outside host. */
 export const test = base.extend({
-  baseURL: ({}, provide) => provide(process.env.E2E_WEB_URL),
   problems: [
     async ({ context }, provide) => {
       const problems = [];
