@@ -9,6 +9,8 @@ const expo = spawn(
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // One bundle, so that no screen waits for the bundler on its first visit and all of them open offline.
+      EXPO_NO_METRO_LAZY: '1',
       // Without a terminal there is nobody to use the debugger window that Expo would download.
       ...(process.stdout.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: '1' }),
       ...process.env,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Day } from '../dates';
-import { day, line, oneOf, prose } from '../schema';
+import { day, id, line, oneOf, prose } from '../schema';
 import { FUNDERS, NEEDS_TAGS, SEXES } from '../terms';
 
 const CONSENT_NEEDED = 'Record the client’s consent before saving.';
@@ -18,6 +18,8 @@ export const clientSchema = z.object({
   funderRef: line(60).nullish(),
   goals: prose(5000).nullish(),
   archived: z.boolean().default(false),
+  /** Changed review dates by assessment, null for none. They live here because a completed assessment never changes. */
+  reviewDates: z.record(id, day.nullable()).optional(),
 });
 export type ClientBody = z.infer<typeof clientSchema>;
 

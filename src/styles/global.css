@@ -2,6 +2,7 @@ html,
 body {
   background: #f4f1e9;
   text-rendering: geometricPrecision;
+  word-spacing: 0.06em;
   -webkit-font-smoothing: antialiased;
 }
 
@@ -9,6 +10,7 @@ button,
 input,
 textarea {
   text-rendering: inherit;
+  word-spacing: inherit;
 }
 
 /* Two rings, so that focus shows on teal as well as on white. */

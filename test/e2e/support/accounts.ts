@@ -67,10 +67,14 @@ export async function openAs(page, { email, password }, path = '/') {
     data: { email, password },
   });
   const session = JSON.stringify({ format: 1, user: (await reply.json()).user });
-  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
-    times: 1,
-  });
-  await page.goto('/blank');
-  await page.evaluate((cached) => localStorage.setItem('plumbline:session', cached), session);
+  // Once only, so that a later sign-out holds across a reload.
+  await page.addInitScript(
+    ([done, cached]) => {
+      if (window !== top || !location.host || localStorage.getItem(done)) return;
+      localStorage.setItem(done, 'yes');
+      localStorage.setItem('plumbline:session', cached);
+    },
+    [`opened ${randomUUID()}`, session],
+  );
   await page.goto(path);
 }

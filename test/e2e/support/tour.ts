@@ -5,7 +5,7 @@ const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALL_PHONE = { width: 320, height: 640 };
 
 async function settled(page) {
-  await expect(page.getByRole('heading').first()).toBeAttached();
+  await expect(page.locator('h1, h2').first()).toBeAttached();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await page.evaluate(async () => {
     await Promise.all([
