@@ -62,6 +62,42 @@ CREATE TABLE "files" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"kind" text NOT NULL,
+	"subject" text NOT NULL,
+	"summary" text NOT NULL,
+	"cpd_hours" real NOT NULL,
+	"cover_url" text,
+	"badge_name" text,
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "enrolments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"done_lesson_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"block" integer DEFAULT 0 NOT NULL,
+	"seconds_spent" integer DEFAULT 0 NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"certificate_id" uuid,
+	CONSTRAINT "enrolments_once" UNIQUE("user_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"course_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"minutes" integer NOT NULL,
+	"blocks" jsonb NOT NULL,
+	CONSTRAINT "lessons_course_id_id_pk" PRIMARY KEY("course_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -98,14 +134,49 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_once" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "attendances" (
+	"webinar_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"registered" boolean DEFAULT false NOT NULL,
+	"presence" jsonb DEFAULT '{"spans":[],"beats":[]}'::jsonb NOT NULL,
+	"seconds_attended" integer DEFAULT 0 NOT NULL,
+	"certificate_id" uuid,
+	CONSTRAINT "attendances_webinar_id_user_id_pk" PRIMARY KEY("webinar_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "webinars" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"presenter" text NOT NULL,
+	"summary" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	"cpd_hours" real NOT NULL,
+	"room_name" text NOT NULL,
+	"recording_url" text,
+	"cover_url" text,
+	"active" boolean NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"live_at" timestamp (3) with time zone,
+	"revision" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_webinar_id_webinars_id_fk" FOREIGN KEY ("webinar_id") REFERENCES "public"."webinars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "codes_email" ON "codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "enrolments_course" ON "enrolments" USING btree ("course_id","completed_at");--> statement-breakpoint
 CREATE INDEX "users_dealer" ON "users" USING btree ("dealer_id");--> statement-breakpoint
-CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sent_at");
+CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
+CREATE INDEX "attendances_user" ON "attendances" USING btree ("user_id");
