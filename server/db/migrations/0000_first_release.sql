@@ -39,6 +39,28 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sku" text,
+	"category" text NOT NULL,
+	"name" text NOT NULL,
+	"summary" text DEFAULT '' NOT NULL,
+	"specs" json DEFAULT '{}'::json NOT NULL,
+	"max_user_kg" double precision,
+	"min_user_kg" double precision,
+	"seat_width_cm" double precision,
+	"seat_depth_cm" double precision,
+	"seat_sizes" json DEFAULT '[]'::json NOT NULL,
+	"needs_tags" text[] DEFAULT '{}' NOT NULL,
+	"image_urls" text[] DEFAULT '{}' NOT NULL,
+	"doc_urls" text[] DEFAULT '{}' NOT NULL,
+	"price_aud" numeric(8, 2),
+	"price_nzd" numeric(8, 2),
+	"active" boolean DEFAULT true NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "products_sku_unique" UNIQUE("sku")
+);
+--> statement-breakpoint
 CREATE TABLE "certificates" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,

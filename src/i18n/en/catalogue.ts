@@ -1,1 +1,1 @@
-export const catalogue = {};
+export const catalogue = { picker: 'Choose a product', search: 'Search equipment' };
