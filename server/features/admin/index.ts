@@ -1,3 +1,5 @@
 import type { Feature } from '@server/lib/feature';
+import { uploadRoutes } from '../files/uploads.routes';
+import { overviewRoutes } from './overview.routes';
 
-export const adminFeature: Feature = {};
+export const adminFeature: Feature = { routes: [overviewRoutes, uploadRoutes] };

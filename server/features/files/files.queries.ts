@@ -1,19 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { buffer } from 'node:stream/consumers';
+import { and, desc, eq, lte } from 'drizzle-orm';
 import type { Queryable } from '@server/db/database';
-import { files } from './files.tables';
+import { fileParts, files } from './files.tables';
+
+const PART_BYTES = 256 * 1024;
 
 export type StoredFile = { name: string; contentType: string; content: Buffer };
 
 /** Stores a file and returns its address on this server. A file never changes, so that address can be cached. */
-export async function storeFile(db: Queryable, file: StoredFile): Promise<string> {
+export async function storeFile(db: Queryable, { name, contentType, content }: StoredFile): Promise<string> {
   const id = randomUUID();
-  await db.insert(files).values({ id, ...file, size: file.content.length });
-  return `/api/files/${id}/${encodeURIComponent(file.name)}`;
+  await db.insert(files).values({ id, name, contentType, size: content.length });
+  for (let start = 0; start < content.length; start += PART_BYTES) {
+    await db
+      .insert(fileParts)
+      .values({ fileId: id, start, content: content.subarray(start, start + PART_BYTES) });
+  }
+  return `/api/files/${id}/${encodeURIComponent(name)}`;
 }
 
 export const fileIdOf = (url: string): string | undefined =>
-  url.match(/^\/api\/files\/([0-9a-f-]{36})\//)?.[1];
+  url.match(/^\/api\/files\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\//)?.[1];
 
 export async function describeFile(
   db: Queryable,
@@ -26,18 +34,26 @@ export async function describeFile(
   return file;
 }
 
-/** Bytes `start` to `end`, both included. */
-export async function readFilePart(
+/** Bytes `start` to `end`, both included, read from the database only as fast as they are taken. */
+export async function* streamFile(
   db: Queryable,
   id: string,
   start: number,
   end: number,
-): Promise<Buffer | undefined> {
-  const [part] = await db
-    .select({
-      content: sql<Buffer>`substring(${files.content} FROM ${start + 1}::int FOR ${end - start + 1}::int)`,
-    })
-    .from(files)
-    .where(eq(files.id, id));
-  return part?.content;
+): AsyncGenerator<Buffer> {
+  for (let next = start; next <= end;) {
+    const [part] = await db
+      .select()
+      .from(fileParts)
+      .where(and(eq(fileParts.fileId, id), lte(fileParts.start, next)))
+      .orderBy(desc(fileParts.start))
+      .limit(1);
+    const piece = part?.content.subarray(next - part.start, end + 1 - part.start);
+    if (!piece?.length) return;
+    yield piece;
+    next += piece.length;
+  }
 }
+
+export const readFilePart = (db: Queryable, id: string, start: number, end: number): Promise<Buffer> =>
+  buffer(streamFile(db, id, start, end));

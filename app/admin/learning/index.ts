@@ -1,0 +1,1 @@
+export type { TableParams as LearningParams } from '@/lib/routes/admin';

@@ -1,0 +1,1 @@
+export type { TableParams as VerificationParams } from '@/lib/routes/admin';

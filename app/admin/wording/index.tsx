@@ -1,0 +1,1 @@
+export type { TableParams as WordingParams } from '@/lib/routes/admin';
