@@ -162,6 +162,14 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_once" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "report_pdfs" (
+	"owner_id" uuid NOT NULL,
+	"report_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "report_pdfs_owner_id_report_id_pk" PRIMARY KEY("owner_id","report_id")
+);
+--> statement-breakpoint
+ALTER TABLE "report_pdfs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attendances" (
 	"webinar_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -200,6 +208,7 @@ ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_user_id_users_id_fk" FOREIGN
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_pdfs" ADD CONSTRAINT "report_pdfs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_webinar_id_webinars_id_fk" FOREIGN KEY ("webinar_id") REFERENCES "public"."webinars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "codes_email" ON "codes" USING btree ("email_hash");--> statement-breakpoint
@@ -208,4 +217,5 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "enrolments_course" ON "enrolments" USING btree ("course_id","completed_at");--> statement-breakpoint
 CREATE INDEX "users_dealer" ON "users" USING btree ("dealer_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
-CREATE INDEX "attendances_user" ON "attendances" USING btree ("user_id");
+CREATE INDEX "attendances_user" ON "attendances" USING btree ("user_id");--> statement-breakpoint
+CREATE POLICY "owner_only" ON "report_pdfs" AS PERMISSIVE FOR ALL TO public USING ("report_pdfs"."owner_id" = nullif(current_setting('app.owner_id', true), '')::uuid);

@@ -1,1 +1,10 @@
-export const reports = {};
+export const reports = {
+  markup: {
+    toolbar: 'Formatting',
+    heading: 'Heading',
+    bold: 'Bold',
+    italic: 'Italic',
+    bullets: 'Bulleted list',
+    numbers: 'Numbered list',
+  },
+};
