@@ -6,10 +6,16 @@ import { SMTPServer } from 'smtp-server';
 import { formatMoment } from '@domain/dates';
 import type { Mail } from '@server/lib/mailer';
 
-export type Mailbox = { smtpUrl: string; mails: (Mail & { at: Date })[] };
+export type Mailbox = { smtpUrl: string; mails: (Mail & { at: Date })[]; close: () => void };
 
-/** An SMTP server on this computer that delivers nothing. It prints each mail's subject and code. */
-export async function startMailbox(): Promise<Mailbox> {
+/** An SMTP server on this computer that delivers nothing. */
+export async function startMailbox({
+  port = 0,
+  onMail,
+}: {
+  port?: number;
+  onMail?: (mail: Mail) => void;
+}): Promise<Mailbox> {
   const mails: Mailbox['mails'] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -18,12 +24,16 @@ export async function startMailbox(): Promise<Mailbox> {
       const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
       const to = envelope.rcptTo.map(({ address }) => address).join(', ');
       mails.unshift({ to, subject, text, at: new Date() });
-      console.log(`Mail to ${to}: ${subject} ${text.match(/(?<=code is )\d{6}/) ?? ''}`);
+      onMail?.({ to, subject, text });
       done();
     },
   });
-  await new Promise<void>((listening) => smtp.listen(0, '127.0.0.1', listening));
-  return { smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`, mails };
+  await new Promise<void>((listening) => smtp.listen(port, '127.0.0.1', listening));
+  return {
+    smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    mails,
+    close: () => smtp.close(),
+  };
 }
 
 export function showMailbox(app: FastifyInstance, { mails }: Mailbox): void {

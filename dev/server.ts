@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import { buildApp } from '@server/app';
 import { migrateDatabase } from '@server/db/migrate';
+import type { Mail } from '@server/lib/mailer';
 import { openServices } from '@server/lib/services';
 import { exitWithError, readSettings, settingsSchema } from '@server/lib/settings';
 import { serveWebApp } from '@server/lib/web';
@@ -16,9 +17,13 @@ const WEB_PORT = process.env.RCT_METRO_PORT ?? '8081';
 const PORT = process.env.PORT ?? '4000';
 const SMTP_URL = process.env.SMTP_URL;
 
+function printMail({ to, subject, text }: Mail): void {
+  console.log(`Mail to ${to}: ${subject} ${text.match(/(?<=code is )\d{6}/) ?? ''}`);
+}
+
 async function main(): Promise<void> {
   await createDevDatabaseIfMissing();
-  const mailbox = SMTP_URL ? undefined : await startMailbox();
+  const mailbox = SMTP_URL ? undefined : await startMailbox({ onMail: printMail });
   const settings = readSettings(settingsSchema, {
     DATABASE_URL: DEV_DATABASE_URL,
     PUBLIC_URL: `http://localhost:${WEB_FOLDER ? PORT : WEB_PORT}`,

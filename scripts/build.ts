@@ -1,15 +1,8 @@
-import { build } from 'esbuild';
+import { buildServer } from './build-server';
 import { exportWeb } from './export-web';
 
 async function main(): Promise<void> {
-  await build({
-    entryPoints: ['server/main.ts'],
-    outfile: 'dist/server/main.mjs',
-    bundle: true,
-    packages: 'external',
-    platform: 'node',
-    format: 'esm',
-  });
+  await buildServer('dist/server/main.mjs');
   await exportWeb('.');
   console.log('Built dist/server and dist/web. Run them with `npm start`.');
 }

@@ -14,6 +14,8 @@ export async function serve(app: FastifyInstance, services: Services): Promise<v
   async function stop(): Promise<void> {
     services.log.info('shutting down');
     setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref();
+    // A connection that was busy when closing began would otherwise be kept alive afterwards.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await Promise.all([app.close(), stopJobs()]);
     await closeServices(services);
     process.exit(0);

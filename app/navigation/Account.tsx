@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import type { Member, User } from '@domain/accounts/user';
 import { ConfirmHost } from '@/components/confirm';
+import { LockGate } from '@/features/lock/components/LockGate';
 import { MeContext } from '@/lib/me';
 import { AccountProvider } from '@/providers/AccountProvider';
 import { deferred } from './deferred';
@@ -23,10 +24,12 @@ function Stage({ user }: { user: User }): ReactNode {
 export default function Account({ user }: { user: User }): ReactNode {
   return (
     <AccountProvider>
-      <Portal.Host>
-        <Stage user={user} />
-        <ConfirmHost />
-      </Portal.Host>
+      <LockGate user={user}>
+        <Portal.Host>
+          <Stage user={user} />
+          <ConfirmHost />
+        </Portal.Host>
+      </LockGate>
     </AccountProvider>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useCovered } from '@/lib/covered';
 import { colors, radius, shadows, space } from '@/styles';
 
 export type OverlayProps = { label: string; onClose: () => void; children: ReactNode };
@@ -14,6 +15,8 @@ export function Overlay({
 }: OverlayProps & { docked?: boolean; width?: number }): ReactNode {
   return (
     <Modal
+      // A modal is drawn above everything, the lock included.
+      visible={!useCovered()}
       transparent
       statusBarTranslucent
       aria-label={label}

@@ -10,6 +10,7 @@ import { cpd } from './en/cpd';
 import { dealers } from './en/dealers';
 import { home } from './en/home';
 import { learning } from './en/learning';
+import { lock } from './en/lock';
 import { notifications } from './en/notifications';
 import { reports } from './en/reports';
 import { settings } from './en/settings';
@@ -20,6 +21,7 @@ import { trials } from './en/trials';
 const en = {
   common,
   auth,
+  lock,
   home,
   clients,
   assessments,

@@ -1,22 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { LOGINS, PASSWORD } from '../../../dev/logins';
+import { remote } from '../../support/remote';
 
 export const newAddress = () => `${randomUUID().slice(0, 13)}@plumbline.test`;
 
-async function call(method, path, body?, token?) {
-  const reply = await fetch(`${process.env.E2E_API_URL}/api${path}`, {
-    method,
-    headers: {
-      ...(body && { 'content-type': 'application/json' }),
-      ...(token && { authorization: `Bearer ${token}` }),
-    },
-    body: body && JSON.stringify(body),
-  });
-  const text = await reply.text();
-  if (!reply.ok) throw new Error(`${method} ${path} answered ${reply.status}: ${text}`);
-  return text && JSON.parse(text);
-}
+const api = (token?) => remote(process.env.E2E_API_URL, token);
 
 /** Newest first. */
 export async function mailsTo(email) {
@@ -33,23 +22,23 @@ export async function mailedCode(email, nth = 1) {
 }
 
 /** An account with calls to the API that give the reply's JSON and throw on a refusal. */
-function withCalls({ accessToken, user }) {
-  const calls = ['get', 'put', 'post', 'patch', 'delete'].map((verb) => [
-    verb,
-    (path, body) => call(verb.toUpperCase(), path, body, accessToken),
-  ]);
-  return { user, email: user.email, password: PASSWORD, accessToken, ...Object.fromEntries(calls) };
-}
+const withCalls = ({ accessToken, user }) => ({
+  user,
+  email: user.email,
+  password: PASSWORD,
+  accessToken,
+  ...api(accessToken),
+});
 
 /** One of the test logins in dev/. Tests run side by side, so they only read these accounts' own records. */
 export const sampleAccount = async (name) =>
-  withCalls(await call('POST', '/auth/signin', { email: LOGINS[name].email, password: PASSWORD }));
+  withCalls(await api().post('/auth/signin', { email: LOGINS[name].email, password: PASSWORD }));
 
 /** A new, empty account. With `null` it has not been through profile setup. */
 export async function newAccount(profile = {}) {
   const email = newAddress();
-  await call('POST', '/auth/signup', { email, password: PASSWORD });
-  const account = withCalls(await call('POST', '/auth/verify', { email, code: await mailedCode(email) }));
+  await api().post('/auth/signup', { email, password: PASSWORD });
+  const account = withCalls(await api().post('/auth/verify', { email, code: await mailedCode(email) }));
   if (profile)
     account.user = await account.put('/me', {
       name: 'Robin Tester',
