@@ -75,6 +75,25 @@ CREATE TABLE "certificates" (
 	CONSTRAINT "certificates_once" UNIQUE("user_id","source","ref_id")
 );
 --> statement-breakpoint
+CREATE TABLE "dealers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"region" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"phone" text DEFAULT '' NOT NULL,
+	"services" text[] DEFAULT '{}' NOT NULL,
+	"verified" boolean DEFAULT false NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"regions_served" text[] DEFAULT '{}' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"suburb" text DEFAULT '' NOT NULL,
+	"postcode" text DEFAULT '' NOT NULL,
+	"hours" text DEFAULT '' NOT NULL,
+	"rep_name" text DEFAULT '' NOT NULL,
+	"rep_phone" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "file_parts" (
 	"file_id" uuid NOT NULL,
 	"start" integer NOT NULL,
@@ -170,6 +189,32 @@ CREATE TABLE "report_pdfs" (
 );
 --> statement-breakpoint
 ALTER TABLE "report_pdfs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "trial_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"dealer_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"product_id" uuid,
+	"product_name" text,
+	"size" text NOT NULL,
+	"message" text NOT NULL,
+	"preferred_from" date,
+	"preferred_to" date,
+	"callback_phone" text NOT NULL,
+	"client_id" uuid,
+	"client_ref" text,
+	"measures" jsonb NOT NULL,
+	"details_removed" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"trial_date" date,
+	"outcome" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"acknowledged_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attendances" (
 	"webinar_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -209,13 +254,18 @@ ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_course_id_courses_id_fk" FOR
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_pdfs" ADD CONSTRAINT "report_pdfs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trial_requests" ADD CONSTRAINT "trial_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trial_requests" ADD CONSTRAINT "trial_requests_dealer_id_dealers_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."dealers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_webinar_id_webinars_id_fk" FOREIGN KEY ("webinar_id") REFERENCES "public"."webinars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "codes_email" ON "codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "dealers_region" ON "dealers" USING btree ("region");--> statement-breakpoint
 CREATE INDEX "enrolments_course" ON "enrolments" USING btree ("course_id","completed_at");--> statement-breakpoint
 CREATE INDEX "users_dealer" ON "users" USING btree ("dealer_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
+CREATE INDEX "trial_requests_sent" ON "trial_requests" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "trial_requests_inbox" ON "trial_requests" USING btree ("dealer_id","created_at");--> statement-breakpoint
 CREATE INDEX "attendances_user" ON "attendances" USING btree ("user_id");--> statement-breakpoint
 CREATE POLICY "owner_only" ON "report_pdfs" AS PERMISSIVE FOR ALL TO public USING ("report_pdfs"."owner_id" = nullif(current_setting('app.owner_id', true), '')::uuid);

@@ -1,3 +1,4 @@
 import type { Feature } from '@server/lib/feature';
+import { dealerRoutes } from './dealers.routes';
 
-export const dealersFeature: Feature = {};
+export const dealersFeature: Feature = { routes: [dealerRoutes] };
