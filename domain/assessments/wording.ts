@@ -1,23 +1,35 @@
-import * as z from 'zod';
-import { line, oneOf } from '../schema';
-import { TOOLS } from './instrument';
+import type { Instrument, Item, StandardTool } from './instrument';
 
 // Licensed text that the operator loads. The shape has room for words alone, so it can never change a key or a point.
 
-const key = z.string().max(60);
-
-export const standardTool = oneOf(TOOLS).exclude(['custom']);
-
-export const optionWords = z.strictObject({ label: line(200).optional(), detail: line(1000).optional() });
-export const itemWords = z.strictObject({ label: line(120).optional(), prompt: line(1000).optional() });
+export type ItemWording = {
+  label?: string;
+  prompt?: string;
+  options?: Record<string, { label?: string; detail?: string }>;
+};
 
 /** Whatever is absent or blank keeps Plumbline's own words. */
-export const instrumentWordingSchema = z.strictObject({
+export type InstrumentWording = {
   /** The licence statement, shown after the instrument's source. */
-  notice: line(500).optional(),
-  items: z.record(key, itemWords.extend({ options: z.record(key, optionWords).optional() })),
-});
-export type InstrumentWording = z.infer<typeof instrumentWordingSchema>;
+  notice?: string;
+  items: Record<string, ItemWording>;
+};
 
-export const wordingSchema = z.partialRecord(standardTool, instrumentWordingSchema);
-export type Wording = z.infer<typeof wordingSchema>;
+export type Wording = Partial<Record<StandardTool, InstrumentWording>>;
+
+function rewordedItem(item: Item, words: ItemWording | undefined): Item {
+  if (!words) return item;
+  const named = { ...item, label: words.label || item.label, prompt: words.prompt || item.prompt };
+  if (!('options' in named)) return named;
+  const options = named.options.map((option) => {
+    const own = words.options?.[option.key];
+    return { ...option, label: own?.label || option.label, detail: own?.detail || option.detail };
+  });
+  return { ...named, options };
+}
+
+export const reworded = (instrument: Instrument, { notice, items }: InstrumentWording): Instrument => ({
+  ...instrument,
+  source: [instrument.source, notice].filter(Boolean).join(' '),
+  items: instrument.items.map((item) => rewordedItem(item, items[item.key])),
+});

@@ -1,3 +1,4 @@
 import type { Feature } from '@server/lib/feature';
+import { wordingRoutes } from './wording.routes';
 
-export const wordingFeature: Feature = {};
+export const wordingFeature: Feature = { routes: [wordingRoutes] };

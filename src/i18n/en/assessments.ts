@@ -1,1 +1,1 @@
-export const assessments = {};
+export const assessments = { result: { overTime: '{{name}} over time' } };
