@@ -24,5 +24,7 @@ export const unknownWordingKeys = (tool: StandardTool, { items }: InstrumentWord
     const item = INSTRUMENTS[tool].items.find((known) => known.key === itemKey);
     if (!item) return [`items.${itemKey}`];
     const known = 'options' in item ? item.options.map((option) => String(option.key)) : [];
-    return Object.keys(options).flatMap((option) => (known.includes(option) ? [] : [`items.${itemKey}.options.${option}`]));
+    return Object.keys(options).flatMap((option) =>
+      known.includes(option) ? [] : [`items.${itemKey}.options.${option}`],
+    );
   });

@@ -14,7 +14,13 @@ type Props = {
 export function Figure({ label, height, children }: Props): ReactNode {
   const [width, setWidth] = useState(0);
   return (
-    <View accessible role="img" aria-label={label} style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           {children(width)}
@@ -26,6 +32,12 @@ export function Figure({ label, height, children }: Props): ReactNode {
 
 export function FigureText({ strong, ...text }: TextProps & { strong?: boolean }): ReactNode {
   return (
-    <Text fontSize={12} fontFamily={strong ? fonts.semibold : fonts.regular} fill={strong ? colors.ink : colors.quiet} textAnchor="middle" {...text} />
+    <Text
+      fontSize={12}
+      fontFamily={strong ? fonts.semibold : fonts.regular}
+      fill={strong ? colors.ink : colors.quiet}
+      textAnchor="middle"
+      {...text}
+    />
   );
 }

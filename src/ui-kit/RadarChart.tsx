@@ -15,7 +15,15 @@ function Drawing({ names, values, earlier, max, width, height }: Props & { width
   return (
     <>
       {rings.map((ring) => (
-        <Polygon key={ring} points={radarOutline(radar, names.map(() => ring))} fill={ring === max ? colors.tealMist : 'none'} stroke={ring === max ? colors.edge : colors.white} />
+        <Polygon
+          key={ring}
+          points={radarOutline(
+            radar,
+            names.map(() => ring),
+          )}
+          fill={ring === max ? colors.tealMist : 'none'}
+          stroke={ring === max ? colors.edge : colors.white}
+        />
       ))}
       {names.map((name, spoke) => {
         const rim = radarSpot(radar, spoke, max);
@@ -25,12 +33,34 @@ function Drawing({ names, values, earlier, max, width, height }: Props & { width
         return (
           <G key={name}>
             <Line x1={radar.x} y1={radar.y} x2={rim.x} y2={rim.y} stroke={colors.hairline} />
-            <FigureText x={rim.x + side * 5} y={rim.y + 4 + lift} fontSize={11} textAnchor={side > 0 ? 'start' : 'end'}>{name}</FigureText>
+            <FigureText
+              x={rim.x + side * 5}
+              y={rim.y + 4 + lift}
+              fontSize={11}
+              textAnchor={side > 0 ? 'start' : 'end'}
+            >
+              {name}
+            </FigureText>
           </G>
         );
       })}
-      <Polygon points={radarOutline(radar, values)} fill={colors.tealBright} fillOpacity={0.28} stroke={colors.teal} strokeWidth={2} strokeLinejoin="round" />
-      {earlier && <Polygon points={radarOutline(radar, earlier)} fill="none" stroke={colors.quiet} strokeWidth={1.5} strokeDasharray="4 3" />}
+      <Polygon
+        points={radarOutline(radar, values)}
+        fill={colors.tealBright}
+        fillOpacity={0.28}
+        stroke={colors.teal}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      {earlier && (
+        <Polygon
+          points={radarOutline(radar, earlier)}
+          fill="none"
+          stroke={colors.quiet}
+          strokeWidth={1.5}
+          strokeDasharray="4 3"
+        />
+      )}
       {values.map((value, spoke) => {
         const { x, y } = radarSpot(radar, spoke, value);
         return <Circle key={spoke} cx={x} cy={y} r={2.5} fill={colors.teal} />;

@@ -27,7 +27,16 @@ export function filledIn(tool: SampleTool, given: string | Answers): Filled {
   const type = template ? 'custom' : (tool as Filled['type']);
   const items = instrumentOf({ type, template }).items.filter(({ kind }) => kind !== 'text');
   if (typeof given === 'string')
-    return { type, templateId, answers: byPlace(items, given), status: given.length < items.length ? 'draft' : 'complete' };
+    return {
+      type,
+      templateId,
+      answers: byPlace(items, given),
+      status: given.length < items.length ? 'draft' : 'complete',
+    };
   const asked = type === 'purpose_t' && Object.keys(given).length === 0 ? SCREENING : items;
-  return { type, answers: { ...Object.fromEntries(asked.flatMap(nothingApplies)), ...given }, status: 'complete' };
+  return {
+    type,
+    answers: { ...Object.fromEntries(asked.flatMap(nothingApplies)), ...given },
+    status: 'complete',
+  };
 }

@@ -8,10 +8,19 @@ import { fim } from './fim';
 import { purposeT } from './purpose-t';
 import { waterlow } from './waterlow';
 
-export const INSTRUMENTS: Record<StandardTool, Instrument> = { bmi, fim, waterlow, braden, purpose_t: purposeT };
+export const INSTRUMENTS: Record<StandardTool, Instrument> = {
+  bmi,
+  fim,
+  waterlow,
+  braden,
+  purpose_t: purposeT,
+};
 
 /** The instrument that an assessment was answered under, in the operator's licensed words if there are any. */
-export function instrumentOf({ type, template }: Pick<AssessmentFields, 'type' | 'template'>, wording?: Wording): Instrument {
+export function instrumentOf(
+  { type, template }: Pick<AssessmentFields, 'type' | 'template'>,
+  wording?: Wording,
+): Instrument {
   if (type === 'custom') {
     if (!template) throw new Error('A custom assessment always holds a copy of its template');
     return customInstrument(template);

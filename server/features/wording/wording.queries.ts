@@ -8,6 +8,13 @@ export async function readWording(db: Queryable): Promise<Wording> {
   return Object.fromEntries(rows.map(({ tool, words }) => [tool, words]));
 }
 
-export async function saveWording(db: Queryable, tool: StandardTool, words: InstrumentWording): Promise<void> {
-  await db.insert(instrumentWording).values({ tool, words }).onConflictDoUpdate({ target: instrumentWording.tool, set: { words } });
+export async function saveWording(
+  db: Queryable,
+  tool: StandardTool,
+  words: InstrumentWording,
+): Promise<void> {
+  await db
+    .insert(instrumentWording)
+    .values({ tool, words })
+    .onConflictDoUpdate({ target: instrumentWording.tool, set: { words } });
 }

@@ -1,8 +1,13 @@
 import * as z from 'zod';
 import { TOOLS } from '@domain/assessments/instrument';
-import { instrumentWordingSchema, standardTool, unknownWordingKeys, wordingSchema } from '@domain/assessments/wording-schema';
+import {
+  instrumentWordingSchema,
+  standardTool,
+  unknownWordingKeys,
+  wordingSchema,
+} from '@domain/assessments/wording-schema';
 import type { Api } from '@server/lib/feature';
-import { Refusal } from '@server/lib/refusal';
+import { invalid } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
 import { logChange } from '../audit/audit.queries';
 import { readWording, saveWording } from './wording.queries';
@@ -14,16 +19,23 @@ export function wordingRoutes(api: Api, { db }: Services): void {
 
   api.put(
     '/admin/wording/:tool',
-    { config: { access: 'admin' }, schema: { params: z.object({ tool: standardTool }), body: instrumentWordingSchema, response } },
+    {
+      config: { access: 'admin' },
+      schema: { params: z.object({ tool: standardTool }), body: instrumentWordingSchema, response },
+    },
     ({ user, params: { tool }, body }) => {
       const unknown = unknownWordingKeys(tool, body);
       if (unknown.length > 0) {
         const message = `${TOOLS[tool]} has no such item or option.`;
-        throw new Refusal('invalid', message, Object.fromEntries(unknown.map((path) => [path, message])));
+        throw invalid(Object.fromEntries(unknown.map((path) => [path, message])));
       }
       return db.transaction(async (tx) => {
         await saveWording(tx, tool, body);
-        await logChange(tx, { adminId: user.id, action: 'Changed an instrument’s wording', subject: TOOLS[tool] });
+        await logChange(tx, {
+          adminId: user.id,
+          action: 'Changed an instrument’s wording',
+          subject: TOOLS[tool],
+        });
         return readWording(tx);
       });
     },

@@ -15,4 +15,5 @@ const ICONS: Record<Tool | Template['area'], IconName> = {
 };
 
 /** A custom assessment takes the icon of its template's area. */
-export const toolIcon = (type: Tool, template?: Pick<Template, 'area'> | null): IconName => ICONS[template?.area ?? type];
+export const toolIcon = (type: Tool, template?: Pick<Template, 'area'> | null): IconName =>
+  ICONS[template?.area ?? type];

@@ -8,7 +8,11 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { TrendChart } from '@/ui-kit/TrendChart';
 
-type Props = { assessments: Assessment[]; height?: number; /** Follows the line on how to read it. */ note?: string };
+type Props = {
+  assessments: Assessment[];
+  height?: number;
+  /** Follows the line on how to read it. */ note?: string;
+};
 
 /** A card that charts the newest completed assessment's series. Nothing for an instrument without a score. */
 export function ScoreTrend({ assessments, height, note }: Props): ReactNode {
@@ -22,7 +26,11 @@ export function ScoreTrend({ assessments, height, note }: Props): ReactNode {
   return (
     <Card title={title}>
       <TrendChart {...trend} label={title} height={height} />
-      {caption !== '' && <Text variant="caption" quiet>{caption}</Text>}
+      {caption !== '' && (
+        <Text variant="caption" quiet>
+          {caption}
+        </Text>
+      )}
     </Card>
   );
 }
