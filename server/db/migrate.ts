@@ -6,15 +6,18 @@ import { workerLogger } from '../lib/logger';
 import { SettingsError } from '../lib/settings';
 import { openPool } from './database';
 
-// The API's role may use every table and queue a job. It cannot read the queue, which holds mail.
+// The API's role may use every table, and queue or drop jobs. It cannot read the queue, which holds mail.
 const API_PRIVILEGES = `
   GRANT SELECT, INSERT, UPDATE, DELETE ON ALL TABLES IN SCHEMA public TO pg_database_owner;
   GRANT USAGE ON ALL SEQUENCES IN SCHEMA public TO pg_database_owner;
   CREATE OR REPLACE FUNCTION public.queue_job(task text, payload json, run_at timestamptz, job_key text)
     RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = pg_catalog AS
     'SELECT graphile_worker.add_job(task, payload, run_at := run_at, job_key := job_key)';
-  REVOKE ALL ON FUNCTION public.queue_job FROM PUBLIC;
-  GRANT EXECUTE ON FUNCTION public.queue_job TO pg_database_owner;`;
+  CREATE OR REPLACE FUNCTION public.forget_jobs(pattern text)
+    RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = pg_catalog AS
+    'DELETE FROM graphile_worker._private_jobs WHERE payload::text ~* pattern OR key ~* pattern';
+  REVOKE ALL ON FUNCTION public.queue_job, public.forget_jobs FROM PUBLIC;
+  GRANT EXECUTE ON FUNCTION public.queue_job, public.forget_jobs TO pg_database_owner;`;
 
 export async function migrateDatabase(url: string, log: Logger): Promise<void> {
   const pool = openPool({ connectionString: url }, log);

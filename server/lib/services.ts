@@ -3,6 +3,7 @@ import { openDatabase, type Database } from '../db/database';
 import { createLogger } from './logger';
 import { smtpMailer, type Mailer, type SmsSender } from './mailer';
 import { createPdfRenderer, type PdfRenderer } from './pdf';
+import type { PushSender } from './push';
 import type { Settings } from './settings';
 
 /** Everything that routes and jobs reach the outside world through. */
@@ -12,11 +13,12 @@ export type Services = {
   db: Database;
   mailer: Mailer;
   sms?: SmsSender;
+  push?: PushSender;
   pdf: PdfRenderer;
   now: () => Date;
 };
 
-export type HandIns = Partial<Pick<Services, 'log' | 'mailer' | 'sms' | 'pdf' | 'now'>>;
+export type HandIns = Partial<Pick<Services, 'log' | 'mailer' | 'sms' | 'push' | 'pdf' | 'now'>>;
 
 export function openServices(settings: Settings, handIns: HandIns = {}): Services {
   const log = handIns.log ?? createLogger(settings.LOG_LEVEL);

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { admin } from './en/admin';
+import type { admin } from './en/admin';
 import { assessments } from './en/assessments';
 import { auth } from './en/auth';
 import { catalogue } from './en/catalogue';
@@ -35,13 +35,13 @@ const en = {
   cpd,
   notifications,
   settings,
-  admin,
 };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    // The admin console adds its own words when it loads.
+    resources: typeof en & { admin: typeof admin };
   }
 }
 
