@@ -23,6 +23,8 @@ export const common = {
     noOptions: 'Nothing matches that search.',
     moreOptions: 'Search to reach {{count}} more.',
     remove: 'Remove {{name}}',
+    up: 'Move {{name}} up',
+    down: 'Move {{name}} down',
     addEntry: 'Add to the list',
     datePlaceholder: 'dd/mm/yyyy',
     openCalendar: 'Pick from a calendar',
