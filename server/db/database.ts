@@ -29,20 +29,33 @@ export function openDatabase(url: string, log: Logger): Database {
   const address = new URL(url);
   const options = `${address.searchParams.get('options') ?? ''} -c role=pg_database_owner -c timezone=UTC`;
   address.searchParams.set('options', options.trim());
-  return drizzle(openPool({ connectionString: address.href }, log), { casing: 'snake_case' });
+  return drizzle(openPool({ connectionString: address.href, pipeline: true }, log), { casing: 'snake_case' });
 }
 
 const bound = new WeakMap<pg.PoolClient, Transaction>();
+const sentAhead = new WeakMap<Transaction, Promise<unknown>[]>();
+
+/**
+ * Sends a statement without waiting for its answer, so that it shares a round trip with the next one.
+ * If it fails, so does the transaction.
+ */
+export function sendAhead(tx: Transaction, statement: string | pg.QueryConfig): void {
+  const answer = tx.$client.query(statement);
+  answer.catch(() => undefined);
+  sentAhead.get(tx)?.push(answer);
+}
 
 async function transact<T>(db: Database, opening: string, work: (tx: Transaction) => Promise<T>): Promise<T> {
   const client = await db.$client.connect();
   const tx = bound.get(client) ?? drizzle(client, { casing: 'snake_case' });
+  const unanswered: Promise<unknown>[] = [];
   bound.set(client, tx);
+  sentAhead.set(tx, unanswered);
   let broken = false;
   try {
-    await client.query(opening);
+    sendAhead(tx, opening);
     const result = await work(tx);
-    await client.query('COMMIT');
+    await Promise.all([...unanswered, client.query('COMMIT')]);
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(() => (broken = true));
@@ -55,9 +68,28 @@ async function transact<T>(db: Database, opening: string, work: (tx: Transaction
 export const inTransaction = <T>(db: Database, work: (tx: Transaction) => Promise<T>): Promise<T> =>
   transact(db, 'BEGIN', work);
 
+const beginAs = (ownerId: string): string => `BEGIN; SET LOCAL app.owner_id = ${pg.escapeLiteral(ownerId)}`;
+
 /** A transaction in which row-level security shows this owner's rows. Outside one, it shows none. */
 export const asOwner = <T>(
   db: Database,
   ownerId: string,
   work: (tx: Transaction) => Promise<T>,
-): Promise<T> => transact(db, `BEGIN; SET LOCAL app.owner_id = ${pg.escapeLiteral(ownerId)}`, work);
+): Promise<T> => transact(db, beginAs(ownerId), work);
+
+/** `asOwner` for a single statement, in one round trip. */
+export async function queryAsOwner<Row extends pg.QueryResultRow>(
+  db: Database,
+  ownerId: string,
+  statement: pg.QueryConfig,
+): Promise<Row[]> {
+  const client = await db.$client.connect();
+  const sent = [
+    client.query(beginAs(ownerId)),
+    client.query<Row>(statement),
+    client.query('COMMIT'),
+  ] as const;
+  const [, , ended] = await Promise.allSettled(sent);
+  client.release(ended.status === 'rejected');
+  return (await Promise.all(sent))[1].rows;
+}

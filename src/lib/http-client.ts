@@ -27,7 +27,7 @@ export type HttpClient = {
   send<T>(config: AxiosRequestConfig, accountId?: string): Promise<AxiosResponse<T>>;
 };
 
-const unreachable = (status?: number): ApiError =>
+export const unreachable = (status?: number): ApiError =>
   new ApiError('unreachable', 'No answer from the server.', status);
 
 /** A Wi-Fi sign-in page or a proxy can answer in the server's place, and must never pass for it. */

@@ -2,6 +2,9 @@ import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-quer
 import { useEffect, useState, type ReactNode } from 'react';
 import { fetchMe } from '@/features/auth/auth.api';
 import { isUnreachable } from '@/lib/api-error';
+import { useStanding } from '@/lib/session';
+import { createAccountSync } from '@/lib/sync/account-sync';
+import { EngineContext } from '@/lib/sync/hooks';
 
 const createQueryClient = (): QueryClient =>
   new QueryClient({
@@ -14,12 +17,19 @@ const createQueryClient = (): QueryClient =>
 
 /** Everything held for one account. It is keyed by the account's id, so none of it reaches the next one. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
+  const accountId = useStanding((standing) => standing.user?.id ?? '');
   const [queryClient] = useState(createQueryClient);
+  const [{ engine, start }] = useState(() => createAccountSync(accountId, queryClient));
   // A change of role or dealer status reaches an open app without a new sign-in.
   useQuery(
     { queryKey: ['me'], queryFn: fetchMe, refetchInterval: 30_000, notifyOnChangeProps: [] },
     queryClient,
   );
   useEffect(() => () => queryClient.clear(), [queryClient]);
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  useEffect(() => start(), [start]);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <EngineContext value={engine}>{children}</EngineContext>
+    </QueryClientProvider>
+  );
 }

@@ -181,6 +181,38 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_once" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "record_counters" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "record_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "record_versions" (
+	"owner_id" uuid NOT NULL,
+	"collection" text NOT NULL,
+	"id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"write_id" uuid NOT NULL,
+	"conflict" boolean NOT NULL,
+	"doc" json NOT NULL,
+	CONSTRAINT "record_versions_owner_id_collection_id_write_id_pk" PRIMARY KEY("owner_id","collection","id","write_id")
+);
+--> statement-breakpoint
+ALTER TABLE "record_versions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "records" (
+	"owner_id" uuid NOT NULL,
+	"collection" text NOT NULL,
+	"id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"client_id" uuid,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"search" text,
+	"doc" json NOT NULL,
+	CONSTRAINT "records_owner_id_collection_id_pk" PRIMARY KEY("owner_id","collection","id")
+);
+--> statement-breakpoint
+ALTER TABLE "records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "report_pdfs" (
 	"owner_id" uuid NOT NULL,
 	"report_id" uuid NOT NULL,
@@ -258,6 +290,9 @@ ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_user_id_users_id_fk" FOREIGN
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_counters" ADD CONSTRAINT "record_counters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_versions" ADD CONSTRAINT "record_versions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_pdfs" ADD CONSTRAINT "report_pdfs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trial_requests" ADD CONSTRAINT "trial_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trial_requests" ADD CONSTRAINT "trial_requests_dealer_id_dealers_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."dealers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -270,7 +305,12 @@ CREATE INDEX "dealers_region" ON "dealers" USING btree ("region");--> statement-
 CREATE INDEX "enrolments_course" ON "enrolments" USING btree ("course_id","completed_at");--> statement-breakpoint
 CREATE INDEX "users_dealer" ON "users" USING btree ("dealer_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
+CREATE INDEX "records_seq" ON "records" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "records_client" ON "records" USING btree ("owner_id","client_id","collection","id") WHERE "records"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "trial_requests_sent" ON "trial_requests" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "trial_requests_inbox" ON "trial_requests" USING btree ("dealer_id","created_at");--> statement-breakpoint
 CREATE INDEX "attendances_user" ON "attendances" USING btree ("user_id");--> statement-breakpoint
+CREATE POLICY "owner_only" ON "record_counters" AS PERMISSIVE FOR ALL TO public USING ("record_counters"."owner_id" = nullif(current_setting('app.owner_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "owner_only" ON "record_versions" AS PERMISSIVE FOR ALL TO public USING ("record_versions"."owner_id" = nullif(current_setting('app.owner_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "owner_only" ON "records" AS PERMISSIVE FOR ALL TO public USING ("records"."owner_id" = nullif(current_setting('app.owner_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "owner_only" ON "report_pdfs" AS PERMISSIVE FOR ALL TO public USING ("report_pdfs"."owner_id" = nullif(current_setting('app.owner_id', true), '')::uuid);

@@ -1,0 +1,4 @@
+export { wipeDevice } from './account-sync';
+export { useLastAssessed, useRecord, useRecords, useRecordWriter, useSyncStatus } from './hooks';
+export { useDropKept, useKeptQuery } from './kept-query';
+export type { Local } from './reading';
