@@ -1,7 +1,7 @@
 import { ageOn, type Day } from '../dates';
 import { answerText, isAnswered, pointsOf, rangeOf } from './answers';
 import { bandNamed, NOT_CLASSIFIED } from './bands';
-import { evaluate, type Subtotal } from './evaluate';
+import { evaluate, type Evaluation, type Subtotal } from './evaluate';
 import type { Answers, Band, Finding, Instrument, Item } from './instrument';
 import { instrumentOf } from './instruments';
 import { ADULT_AGE } from './instruments/bmi';
@@ -24,6 +24,7 @@ export type Explanation = {
   /** Holds the `title`, `source`, `caveat` and `reading`. */
   instrument: Instrument;
   band: Band;
+  evaluation: Evaluation;
   lines: AnswerLine[];
   subtotals: Subtotal[];
   findings: Finding[];
@@ -52,11 +53,13 @@ export function explain(
   const instrument = instrumentOf(assessment, wording);
   const band = bandNamed(instrument, assessment.band);
   const age = dob ? ageOn(dob, assessmentDay(assessment)) : undefined;
-  const { items, subtotals } = evaluate(instrument, answers, age);
+  const evaluation = evaluate(instrument, answers, age);
+  const { items, subtotals } = evaluation;
   const findings = band === NOT_CLASSIFIED ? [] : (instrument.findings?.(answers, items) ?? []);
   return {
     instrument,
     band,
+    evaluation,
     lines: items
       .filter((item) => isAnswered(item, answers))
       .map((item) => ({

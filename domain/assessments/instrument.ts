@@ -39,7 +39,12 @@ type Question = {
   /** For a detail: the answer without which it makes no sense. */
   onlyWith?: { key: string; answers: Answer[] };
 };
-export type ChoiceItem = Question & { kind: 'one' | 'several'; options: Choice[] };
+export type ChoiceItem = Question & {
+  kind: 'one' | 'several';
+  options: Choice[];
+  /** "Not testable" then stands for the first option. */
+  mayBeUntestable?: boolean;
+};
 export type NumberItem = Question & {
   kind: 'number';
   min: number;

@@ -1,4 +1,4 @@
-import { isScored, rangeOf } from './answers';
+import { isScored, rangeOf, type Range } from './answers';
 import { customItem } from './instruments/custom';
 import type { Template, TemplateItem } from './template';
 
@@ -57,3 +57,24 @@ export const templateProblems = (template: Template): Problem[] => [
   ),
   ...bandProblems(template),
 ];
+
+/** The totals that the items allow. A builder's half-typed numbers are left out. */
+export function totalsOf(items: TemplateItem[]): Range {
+  const whole = (value: unknown): number => (Number.isInteger(value) ? Number(value) : 0);
+  const readable = items
+    .map((item) => ({
+      ...item,
+      min: whole(item.min),
+      max: whole(item.max),
+      options: item.options?.filter(({ points }) => Number.isInteger(points)),
+    }))
+    .map(customItem);
+  return rangeOf(readable.filter(isScored));
+}
+
+/** Cuts a range into bands of nearly equal width. */
+export function evenBands({ min, max }: Range, count: number): Range[] {
+  const width = Math.max(1, (max - min + 1) / count);
+  const start = (band: number): number => min + Math.round(band * width);
+  return Array.from({ length: count }, (_, band) => ({ min: start(band), max: start(band + 1) - 1 }));
+}

@@ -42,6 +42,7 @@ const domain = (group: string, rows: Row[]): (Item & { short: string })[] =>
     group,
     kind: 'one',
     options: LEVELS,
+    mayBeUntestable: true,
     details: modeOf(key),
   }));
 
