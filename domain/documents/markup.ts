@@ -45,3 +45,14 @@ export function markupTree(text: string): MarkupNode[] {
   }
   return root;
 }
+
+function plain(node: MarkupNode): string {
+  if (typeof node === 'string') return node;
+  const words = node.children.map(plain).join('');
+  if (node.tag === 'li')
+    return `${node.number ? `${node.number}.` : '-'} ${words.trim().replace(/\n+/g, '\n  ')}\n`;
+  return node.tag === 'strong' || node.tag === 'em' ? words : `${words.trim()}\n\n`;
+}
+
+/** The words without their marks, for pasting where markup means nothing. */
+export const markupPlain = (text: string): string => markupTree(text).map(plain).join('').trim();

@@ -14,7 +14,7 @@ body { font: 400 9.5pt/1.5 Jakarta, sans-serif; font-variant-ligatures: none; wo
 strong, th { font-weight: 600 }
 svg, img { display: block; flex: none }
 h1 { margin-top: 22pt; font-size: 23pt; line-height: 1.15; font-weight: 800; letter-spacing: -.02em }
-h2 { margin: 24pt 0 9pt; font-size: 13.5pt; line-height: 1.25; font-weight: 800; letter-spacing: -.01em; color: ${colors.tealDeep} }
+h2 { margin: 21pt 0 7pt; font-size: 13.5pt; line-height: 1.25; font-weight: 800; letter-spacing: -.01em; color: ${colors.tealDeep} }
 h3 { margin: 14pt 0 4pt; font-size: 10.5pt; line-height: 1.3; font-weight: 800 }
 h4 { margin: 10pt 0 3pt; font-size: 9.5pt; font-weight: 600 }
 h2, h3, h4 { break-after: avoid; break-inside: avoid }
@@ -26,11 +26,11 @@ h2 + h3, h2 + * > h3:first-child { margin-top: 0 }
 .small { font-size: 8.25pt; line-height: 1.45; font-weight: 400; color: ${colors.quiet} }
 .fill { flex: 1; min-width: 0 }
 .end { text-align: right }
-.pill { display: inline-block; padding: 1.5pt 7pt 2.5pt; border-radius: 8pt; font-size: 8.25pt; line-height: 1.35; font-weight: 600 }
+.pill { display: inline-block; padding: 2pt 7pt; border-radius: 8pt; font-size: 8.25pt; line-height: 1.35; font-weight: 600 }
 .letterhead { display: flex; align-items: center; gap: 10pt; padding-bottom: 12pt; border-bottom: 1.5pt solid ${colors.teal} }
 .letterhead .author { font-size: 12.5pt; line-height: 1.3; font-weight: 800 }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 9pt; line-height: 1.4 }
-th, td { padding: 4pt 10pt 4.5pt 0; border-bottom: .5pt solid ${RULE}; text-align: left; vertical-align: baseline }
+th, td { padding: 4.5pt 10pt 4.5pt 0; border-bottom: .5pt solid ${RULE}; text-align: left; vertical-align: baseline }
 tr > :last-child { padding-right: 0 }
 td.end { font-variant-numeric: tabular-nums }
 thead { break-inside: avoid; break-after: avoid }

@@ -3,15 +3,25 @@ import type { FastifyReply } from 'fastify';
 import { dataAddress, framed, gatherFonts, type Fonts } from '@domain/documents/frame';
 import type { Paper } from '@domain/documents/paper';
 import { asDownload } from './download';
+import { Refusal } from './refusal';
 import type { Services } from './services';
 
 let fonts: Fonts | undefined;
 
-export async function renderPaper({ pdf }: Pick<Services, 'pdf'>, paper: Paper): Promise<Buffer> {
+export async function renderPaper(
+  { pdf, log }: Pick<Services, 'pdf' | 'log'>,
+  paper: Paper,
+): Promise<Buffer> {
   fonts ??= await gatherFonts(async (face) =>
-    dataAddress('font/ttf', await readFile(`assets/fonts/PlusJakartaSans-${face}.ttf`, 'base64')),
+    dataAddress('font/woff2', await readFile(`assets/fonts/PlusJakartaSans-${face}.woff2`, 'base64')),
   );
-  return pdf.render(framed(paper, fonts));
+  try {
+    return await pdf.render(framed(paper, fonts));
+  } catch (err) {
+    if (err instanceof Refusal) throw err;
+    log.error({ err }, 'PDF rendering failed');
+    throw new Refusal(503, 'pdf_failed', 'The PDF could not be made. Try again shortly.');
+  }
 }
 
 export const sendPdf = (reply: FastifyReply, fileName: string, content: Buffer): FastifyReply =>
