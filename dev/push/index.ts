@@ -1,3 +1,4 @@
-import type { PushGateway } from '@/lib/push-gateway';
+import { alerts } from './alerts';
+import { createLocalGateway } from './local-gateway';
 
-export const push: PushGateway | undefined = undefined;
+export const push = createLocalGateway(alerts);

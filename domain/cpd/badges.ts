@@ -31,6 +31,8 @@ export const isBadgeCode = (code: string): code is BadgeCode => Object.keys(BADG
 
 export const badgeName = (code: string): string => (isBadgeCode(code) ? BADGE_NAMES[code] : 'Course badge');
 
+export const yearlyKey = (code: string, startYear: number): string => `${code} ${startYear}`;
+
 export type EarnedBadge = {
   /** The code, with the year for a badge that is earned each year. */
   key: string;
@@ -58,7 +60,7 @@ export function earnedBadges(entries: CpdBody[], startMonth: number): EarnedBadg
     const total = (hoursByYear.get(year) ?? 0) + hours;
     hoursByYear.set(year, total);
     for (const [code, needed] of Object.entries(HOURS_BADGES)) {
-      if (roundTo(total, 2) >= needed) award(code, `${code} ${year}`);
+      if (roundTo(total, 2) >= needed) award(code, yearlyKey(code, year));
     }
   }
   return [...earned.values()];

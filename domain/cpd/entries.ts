@@ -36,3 +36,12 @@ export const inDateOrder = <T extends { date: string; createdAt?: string }>(entr
   [...entries].sort(
     (a, b) => a.date.localeCompare(b.date) || (a.createdAt ?? '').localeCompare(b.createdAt ?? ''),
   );
+
+export const CERTIFICATE_NAMES = {
+  course: 'Certificate of completion',
+  webinar: 'Certificate of attendance',
+};
+
+/** Printed on a certificate and in the summary's evidence index, so that an auditor can pair them. */
+export const certificateNumber = (id: string): string =>
+  `PL-${id.slice(0, 4)}-${id.slice(4, 13)}`.toUpperCase();

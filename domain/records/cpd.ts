@@ -29,7 +29,8 @@ export type CpdBody = z.infer<typeof cpdSchema>;
 type Refused = { fields: Record<string, string> };
 
 /** Rules for a manual entry that depend on the date, as messages by field. */
-export function cpdProblems({ date }: CpdBody, today: Day): Record<string, string> {
+export function cpdProblems({ source, date }: CpdBody, today: Day): Record<string, string> {
+  if (source !== 'manual') return {};
   if (date > today) return { date: 'Log an activity once you have done it: this date is in the future.' };
   return date < EARLIEST_DAY ? { date: 'Check the year: it is before 1990.' } : {};
 }

@@ -178,7 +178,13 @@ CREATE TABLE "notifications" (
 	"link" text,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone,
+	"pushed_at" timestamp (3) with time zone,
 	CONSTRAINT "notifications_once" UNIQUE("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "record_counters" (
@@ -290,6 +296,7 @@ ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_user_id_users_id_fk" FOREIGN
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_counters" ADD CONSTRAINT "record_counters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_versions" ADD CONSTRAINT "record_versions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +312,8 @@ CREATE INDEX "dealers_region" ON "dealers" USING btree ("region");--> statement-
 CREATE INDEX "enrolments_course" ON "enrolments" USING btree ("course_id","completed_at");--> statement-breakpoint
 CREATE INDEX "users_dealer" ON "users" USING btree ("dealer_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","sent_at") WHERE read_at IS NULL;--> statement-breakpoint
+CREATE INDEX "push_tokens_session" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "records_seq" ON "records" USING btree ("owner_id","seq");--> statement-breakpoint
 CREATE INDEX "records_client" ON "records" USING btree ("owner_id","client_id","collection","id") WHERE "records"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "trial_requests_sent" ON "trial_requests" USING btree ("user_id","created_at");--> statement-breakpoint

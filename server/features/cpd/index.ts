@@ -1,3 +1,5 @@
 import type { Feature } from '@server/lib/feature';
+import { cpdRoutes } from './cpd.routes';
 
-export const cpdFeature: Feature = {};
+/** Entries themselves are one of the synced collections in `records`. */
+export const cpdFeature: Feature = { routes: [cpdRoutes] };

@@ -1,7 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Topic } from '@domain/terms';
 import type { Queryable } from '@server/db/database';
+import { enqueue } from '@server/lib/jobs';
 import { users } from '../me/me.tables';
+import { pushNotice } from './notifications.jobs';
 import { notifications } from './notifications.tables';
 
 export type Notice = {
@@ -28,5 +30,6 @@ export async function notify(db: Queryable, audience: SQL, notice: Notice): Prom
     SELECT ${users.id}, ${key}, ${topic}, ${title}, ${body}, ${link ?? null}, ${sentAt}
     FROM ${users} WHERE ${subscribers(audience, topic)}
     ON CONFLICT DO NOTHING`);
+  if (rowCount) await enqueue(db, pushNotice, { key });
   return rowCount ?? 0;
 }

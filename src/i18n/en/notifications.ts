@@ -1,1 +1,35 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  unreadCount: '{{count}} unread',
+  upToDate: 'You are up to date',
+  bell: 'Notifications, {{count}} unread',
+  arrived: 'New notification: {{title}}',
+  show: 'Show',
+  all: 'All',
+  unread: 'Unread',
+  new: 'New',
+  markAllRead: 'Mark all read',
+  older: 'Show older',
+  sentAt: '{{day}}, {{time}}',
+  open: { webinar: 'Open webinar', update: 'Take a look', trial: 'Open request' },
+  markRead: 'Mark as read',
+  empty: {
+    all: {
+      title: 'No notifications yet',
+      body: 'Webinar reminders, supplier updates and news of your trial requests will arrive here.',
+    },
+    unread: {
+      title: 'Nothing unread',
+      body: 'You have seen everything. New ones appear here as they arrive.',
+    },
+    action: 'Browse webinars and courses',
+  },
+  topics: {
+    title: 'Notify me about',
+    button: 'Choose topics',
+    webinar: 'Reminders, and when a webinar goes live',
+    update: 'Supplier announcements and account news',
+    trial: 'New requests and dealers’ replies',
+    privacy: 'A notification never names a client.',
+  },
+};

@@ -1,6 +1,14 @@
 export type AccountRoutes = {
-  Cpd: undefined;
-  Notifications: undefined;
+  /** `year` is the calendar year in which the registration year starts. */
+  Cpd: { year?: string } | undefined;
+  /** A new manual entry without an id. */
+  CpdEntry: { entryId?: string } | undefined;
+  Notifications: { show?: 'all' | 'unread' } | undefined;
   Settings: undefined;
+  Profile: undefined;
   DealerApplication: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
 };

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { DeletionRequest } from '@domain/accounts/security';
+import { formatDay } from '@domain/dates';
+import { fileNameFor } from '@domain/documents/paper';
+import { toast } from '@/components/toast';
+import { shareFile } from '@/lib/documents';
+import { forgetSession } from '@/lib/session';
+import { useRecordWriter, wipeDevice } from '@/lib/sync';
+import { fetchExport, requestDeletion } from './settings.api';
+
+export function useDataExport(): () => Promise<void> {
+  const { t } = useTranslation('settings');
+  const { syncNow } = useRecordWriter();
+  return async () => {
+    // The server makes the file, so it must first hear of any waiting change.
+    await syncNow();
+    await shareFile({
+      name: fileNameFor(t('export.fileName', { day: formatDay(new Date()) }), 'json'),
+      type: 'application/json',
+      content: new Uint8Array(await fetchExport()),
+    });
+  };
+}
+
+export function useAccountDeletion(): (request: DeletionRequest) => Promise<void> {
+  const { t } = useTranslation('settings');
+  return async (request) => {
+    const { id } = await requestDeletion(request);
+    await forgetSession();
+    await wipeDevice(id);
+    toast.note(t('deletion.requested'));
+  };
+}
