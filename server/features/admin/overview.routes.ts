@@ -1,19 +1,43 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
-import { waitingSchema } from '@domain/admin/overview';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { NEW_MEMBER_DAYS, overviewSchema, waitingSchema } from '@domain/admin/overview';
 import type { Api } from '@server/lib/feature';
+import { found } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
+import { products } from '../catalogue/catalogue.tables';
+import { dealers } from '../dealers/dealers.tables';
+import { courses } from '../learning/learning.tables';
+import { webinars } from '../webinars/webinars.tables';
 import { users } from '../me/me.tables';
+import { DEALERS_SHOWN } from './dealers.routes';
+import { PRODUCTS_SHOWN } from './products.routes';
 
-export function overviewRoutes(api: Api, { db }: Services): void {
-  api.get(
-    '/admin/waiting',
-    { config: { access: 'admin' }, schema: { response: { 200: waitingSchema } } },
-    async () => ({
-      verifications: await db.$count(
-        users,
-        and(eq(users.dealerStatus, 'pending'), isNull(users.deletionRequestedAt)),
-      ),
-      deletions: await db.$count(users, isNotNull(users.deletionRequestedAt)),
-    }),
-  );
+const config = { access: 'admin' } as const;
+const staying = isNull(users.deletionRequestedAt);
+
+export function overviewRoutes(api: Api, { db, now }: Services): void {
+  api.get('/admin/waiting', { config, schema: { response: { 200: waitingSchema } } }, async () => ({
+    verifications: await db.$count(users, and(eq(users.dealerStatus, 'pending'), staying)),
+    deletions: await db.$count(users, isNotNull(users.deletionRequestedAt)),
+  }));
+
+  api.get('/admin/overview', { config, schema: { response: { 200: overviewSchema } } }, async () => {
+    const webinarsThat = (...conditions: SQL[]): SQL<number> =>
+      db.$count(webinars, and(eq(webinars.active, true), ...conditions));
+    const [counts] = await db
+      .select({
+        members: db.$count(users, staying),
+        newMembers: db.$count(users, and(staying, gt(users.createdAt, subDays(now(), NEW_MEMBER_DAYS)))),
+        products: db.$count(products, PRODUCTS_SHOWN.active),
+        productsWithoutPicture: db.$count(products, PRODUCTS_SHOWN.unpictured),
+        dealers: db.$count(dealers, DEALERS_SHOWN.listed),
+        dealersWithoutStaff: db.$count(dealers, DEALERS_SHOWN.unstaffed),
+        courses: db.$count(courses, eq(courses.active, true)),
+        upcomingWebinars: webinarsThat(eq(webinars.status, 'scheduled'), gt(webinars.startsAt, now())),
+        liveWebinars: webinarsThat(eq(webinars.status, 'live')),
+        webinarsWithoutRecording: webinarsThat(eq(webinars.status, 'ended'), isNull(webinars.recordingUrl)),
+      })
+      .from(sql`(SELECT) AS once`);
+    return found(counts, 'overview');
+  });
 }

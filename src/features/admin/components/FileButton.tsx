@@ -12,7 +12,12 @@ import { colors, radius, space } from '@/styles';
 import { Bar } from '@/ui-kit/Progress';
 import type { Sending } from '../upload.vm';
 
-type Props = { label: string; limit: FileLimit; sending?: Sending; onPress: () => Promise<unknown> };
+type Props = {
+  label: string;
+  limit: FileLimit & { formats: string };
+  sending?: Sending;
+  onPress: () => Promise<unknown>;
+};
 
 /** Asks for a file, shows how far it has gone, and keeps the reason for a refusal in view. */
 export function FileButton({ label, limit, sending, onPress }: Props): ReactNode {

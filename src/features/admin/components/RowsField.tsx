@@ -12,11 +12,11 @@ import {
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/form/Field';
+import { OrderButtons } from '@/components/OrderButtons';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useSize } from '@/lib/layout';
 import { colors, radius, space } from '@/styles';
-import { OrderButtons } from './OrderButtons';
 
 type Props<V extends FieldValues, Name extends FieldArrayPath<V>> = {
   control: Control<V>;

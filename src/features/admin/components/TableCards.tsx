@@ -10,21 +10,29 @@ import { radius, space, TOUCH_TARGET } from '@/styles';
 import { Cell } from './Cell';
 import type { Keyed, RowsProps } from './table-props';
 
-function RowCard<T>({ row, columns, onOpen, actions }: RowsProps<T> & { row: T }): ReactNode {
+function RowCard<T>({ row, columns, onOpen, actions, actionsWidth }: RowsProps<T> & { row: T }): ReactNode {
   const [first, ...rest] = columns.map(({ title, cell }) => ({ title, content: cell(row) }));
   const facts = rest.filter(({ content }) => content || content === 0);
   const buttons = actions?.(row);
-  const heading = <Cell strong>{first?.content}</Cell>;
+  const isOneIcon = actionsWidth === TOUCH_TARGET;
+  const heading = (
+    <Column fill>
+      <Cell strong>{first?.content}</Cell>
+    </Column>
+  );
   return (
     <Card>
-      {onOpen ? (
-        <Touchable onPress={() => onOpen(row)} style={styles.opener}>
-          <Column fill>{heading}</Column>
-          <Icon name="chevron-right" />
-        </Touchable>
-      ) : (
-        heading
-      )}
+      <Row gap="xs">
+        {onOpen ? (
+          <Touchable onPress={() => onOpen(row)} style={styles.opener}>
+            {heading}
+            {!isOneIcon && <Icon name="chevron-right" />}
+          </Touchable>
+        ) : (
+          heading
+        )}
+        {isOneIcon && buttons}
+      </Row>
       <Grid min={110} most={2}>
         {facts.map(({ title, content }) => (
           <Column key={title} gap="xs">
@@ -35,7 +43,7 @@ function RowCard<T>({ row, columns, onOpen, actions }: RowsProps<T> & { row: T }
           </Column>
         ))}
       </Grid>
-      {buttons && (
+      {!isOneIcon && buttons && (
         <Row wrap gap="sm" justify="flex-end">
           {buttons}
         </Row>
@@ -63,6 +71,7 @@ export function TableCards<T extends Keyed>({
 
 const styles = StyleSheet.create({
   opener: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -104,7 +104,7 @@ export function TableGrid<T extends Keyed>({
           ))}
           {body.actions && (
             <View role="columnheader" style={[styles.end, { width: actionsWidth }]}>
-              <Text variant="caption" strong quiet>
+              <Text variant="caption" strong quiet style={styles.actionsTitle}>
                 {t('table.actions')}
               </Text>
             </View>
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
   still: { cursor: 'auto' },
   cell: { minWidth: 0 },
   numeric: { alignItems: 'flex-end', paddingRight: space.md },
+  actionsTitle: { minWidth: 52, textAlign: 'right' },
   end: { alignItems: 'flex-end' },
   sorter: {
     flexDirection: 'row',

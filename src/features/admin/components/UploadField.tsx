@@ -8,13 +8,13 @@ import { fileNameOf } from '@domain/file-names';
 import { Field } from '@/components/form/Field';
 import type { FieldProps } from '@/components/form/use-zod-form';
 import { IconTile } from '@/components/IconTile';
+import { OrderButtons } from '@/components/OrderButtons';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { serverUrl } from '@/lib/http';
 import { colors, radius, space } from '@/styles';
 import { useUpload } from '../upload.vm';
 import { FileButton } from './FileButton';
-import { OrderButtons } from './OrderButtons';
 
 const ICONS = { document: 'file-document-outline', video: 'play-box-outline' } as const;
 

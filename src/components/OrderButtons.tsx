@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Stack';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
 import { colors } from '@/styles';
 
 type Props = {
@@ -13,21 +13,21 @@ type Props = {
 };
 
 export function OrderButtons({ name, place, count, onMove, onRemove }: Props): ReactNode {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation();
   return (
     <Row gap="none">
       {onMove && count > 1 && (
         <>
           <IconButton
             icon="arrow-up"
-            label={t('rows.up', { name })}
+            label={t('form.up', { name })}
             color={colors.quiet}
             disabled={place === 0}
             onPress={() => onMove(place - 1)}
           />
           <IconButton
             icon="arrow-down"
-            label={t('rows.down', { name })}
+            label={t('form.down', { name })}
             color={colors.quiet}
             disabled={place === count - 1}
             onPress={() => onMove(place + 1)}
@@ -36,7 +36,7 @@ export function OrderButtons({ name, place, count, onMove, onRemove }: Props): R
       )}
       <IconButton
         icon="trash-can-outline"
-        label={t('common:form.remove', { name })}
+        label={t('form.remove', { name })}
         color={colors.quiet}
         onPress={onRemove}
       />

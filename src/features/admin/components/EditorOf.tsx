@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { FormPage } from '@/components/form/FormPage';
+import { Page } from '@/components/Page';
+import { Awaiting } from '@/components/state/Loaded';
+import { useSize } from '@/lib/layout';
+import { useAdminRecord } from '../admin.api';
+
+type Props<T> = { url: string; id: string; title: string; children: (record?: T) => ReactNode };
+
+function Existing<T>({ url, id, title, children }: Props<T>): ReactNode {
+  const record = useAdminRecord<T>(`${url}/${encodeURIComponent(id)}`);
+  if (record.data) return children(record.data);
+  return (
+    <Page back width="form" title={title}>
+      <Awaiting query={record} />
+    </Page>
+  );
+}
+
+/** Gives an editor its record, or nothing when the id is `new`. */
+export function EditorOf<T>(props: Props<T>): ReactNode {
+  return props.id === 'new' ? props.children() : <Existing {...props} />;
+}
+
+/** A form with cards that stand beside it on desktop, and after it on smaller screens. */
+export function EditorPage<V extends FieldValues>({
+  side,
+  children,
+  ...page
+}: ComponentProps<typeof FormPage<V>> & { side: ReactNode }): ReactNode {
+  const isDesktop = useSize() === 'desktop';
+  return (
+    <FormPage {...page} aside={isDesktop && side}>
+      {children}
+      {!isDesktop && side}
+    </FormPage>
+  );
+}

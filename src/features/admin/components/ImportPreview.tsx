@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MOST_ROWS_LISTED, OUTCOMES, type ImportReport, type Outcome } from '@domain/admin/imports';
+import { TABLE_PAGE_SIZE } from '@domain/admin/table';
+import { keysOf } from '@domain/terms';
+import { Card } from '@/components/Card';
+import { Grid } from '@/components/Grid';
+import { IconTile } from '@/components/IconTile';
+import { Rows } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Column, Row } from '@/components/Stack';
+import { EmptyView } from '@/components/state/EmptyView';
+import { Tabs } from '@/components/Tabs';
+import { Text } from '@/components/Text';
+import { useSize } from '@/lib/layout';
+import { ImportLine, OUTCOME_LOOKS } from './ImportLine';
+import { Pager } from './Pager';
+
+function Lines({ report, outcome }: { report: ImportReport; outcome: Outcome }): ReactNode {
+  const { t } = useTranslation('admin');
+  const [page, setPage] = useState(1);
+  const rows = report.rows.filter((row) => row.outcome === outcome);
+  return (
+    <Column gap="sm">
+      {rows.length > TABLE_PAGE_SIZE && <Pager page={page} total={rows.length} onTurn={setPage} />}
+      <Card>
+        <Rows>
+          {rows.slice((page - 1) * TABLE_PAGE_SIZE, page * TABLE_PAGE_SIZE).map((row) => (
+            <ImportLine key={row.line} row={row} />
+          ))}
+        </Rows>
+      </Card>
+      {report[outcome] > rows.length && (
+        <Text variant="caption" quiet>
+          {t('imports.listedFirst', { most: MOST_ROWS_LISTED, total: report[outcome] })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
+  const { t } = useTranslation('admin');
+  const outcomes = OUTCOMES.filter((outcome) => report[outcome] > 0);
+  const [shown, setShown] = useState(outcomes[0]);
+  const ignored = (['ignoredColumns', 'ignoredSheets'] as const).filter((kind) => report[kind].length > 0);
+  return (
+    <>
+      <Grid min={130} most={useSize() === 'phone' ? 2 : 4}>
+        {keysOf(OUTCOME_LOOKS).map((outcome) => (
+          <Card key={outcome}>
+            <Row wrap>
+              <IconTile
+                icon={OUTCOME_LOOKS[outcome].icon}
+                tone={report[outcome] > 0 ? OUTCOME_LOOKS[outcome].tone : 'neutral'}
+              />
+              <Column gap="none">
+                <Text variant="section">{t('figure', { value: report[outcome] })}</Text>
+                <Text variant="caption" quiet>
+                  {t(`imports.outcome.${outcome}`)}
+                </Text>
+              </Column>
+            </Row>
+          </Card>
+        ))}
+      </Grid>
+      {ignored.map((kind) => (
+        <Notice
+          key={kind}
+          tone="caution"
+          text={t(`imports.${kind}`, { count: report[kind].length, names: report[kind].join(', ') })}
+        />
+      ))}
+      {shown ? (
+        <>
+          <Tabs
+            label={t('table.show')}
+            value={shown}
+            onChange={setShown}
+            options={outcomes.map((value) => ({ value, label: t(`imports.outcome.${value}`) }))}
+          />
+          <Lines key={shown} report={report} outcome={shown} />
+        </>
+      ) : (
+        <EmptyView icon="check-all" title={t('imports.sameTitle')} body={t('imports.sameBody')} />
+      )}
+    </>
+  );
+}
