@@ -11,8 +11,8 @@ export function BandScale({ segments, marker }: BandScaleShape): ReactNode {
   const words = segments.map(({ label, caption }) => [...new Set([label, caption])].join(': ')).join('; ');
   return (
     <View accessible role="img" aria-label={words} style={styles.scale}>
-      {segments.map(({ label, caption, tone, share, current }) => (
-        <View key={label} style={[styles.segment, { flex: share }]}>
+      {segments.map(({ label, caption, tone, share, current }, place) => (
+        <View key={place} style={[styles.segment, { flex: share }]}>
           <View style={[styles.bar, { backgroundColor: tones[tone].solid }]} />
           <Text variant="caption" center quiet={!current} strong={current} style={styles.caption}>
             {caption}

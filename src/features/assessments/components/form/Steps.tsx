@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { isAnswered } from '@domain/assessments/answers';
+import { colors, radius } from '@/styles';
+import { useWorksheetState } from '../../worksheet.store';
+
+/** A dash for each item, filled once it is answered, so that a skipped one shows as a gap. */
+export function Steps(): ReactNode {
+  const { t } = useTranslation('assessments');
+  const steps = useWorksheetState(
+    useShallow(({ evaluation, entries }) =>
+      evaluation.items.filter(({ kind }) => kind !== 'text').map((item) => isAnswered(item, entries.answers)),
+    ),
+  );
+  const answered = steps.filter(Boolean).length;
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('running.answered', { answered, of: steps.length })}
+      aria-valuemax={steps.length}
+      aria-valuenow={answered}
+      style={styles.steps}
+    >
+      {steps.map((done, place) => (
+        <View key={place} style={done ? styles.done : styles.open} />
+      ))}
+    </View>
+  );
+}
+
+const step = { flex: 1, height: 6, borderRadius: radius.round };
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: 'row', gap: 3 },
+  open: { ...step, backgroundColor: colors.edge },
+  done: { ...step, backgroundColor: colors.tealBright },
+});
