@@ -32,7 +32,3 @@ export function trialStanding({ status, outcome }: Pick<Trial, 'status' | 'outco
 
 export const trialTitle = ({ productName, kind }: Pick<Trial, 'productName' | 'kind'>): string =>
   productName ?? TRIAL_KINDS[kind];
-
-/** Stands for the client. It comes from the request's random id, so it says nothing of them and links no two requests. */
-export const clientCodeOf = (requestId: string): string =>
-  `${requestId.slice(0, 4)}-${requestId.slice(4, 8)}`.toUpperCase();

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Day } from '../dates';
 import { phoneNumber } from '../dealers/dealer';
 import { measurementSchema } from '../records/measurement';
 import { day, id, instant, line, oneOf, prose } from '../schema';
@@ -88,3 +89,17 @@ export const trialSchema = z.object({
   updatedAt: instant,
 });
 export type Trial = z.infer<typeof trialSchema>;
+
+/** Rules that depend on the date, as messages by field. */
+export function trialProblems(request: TrialRequest, today: Day): Record<string, string> {
+  const past = (['preferredFrom', 'preferredTo'] as const).filter(
+    (field) => (request[field] ?? today) < today,
+  );
+  return Object.fromEntries(past.map((field) => [field, 'Choose today or a later date.']));
+}
+
+/** Narrows `GET /trial-requests`, which otherwise gives all that the caller sent or their dealer received. */
+export const trialFilterSchema = z
+  .object({ box: z.enum(['sent', 'inbox']), show: z.enum(['open', 'closed']), clientId: id })
+  .partial();
+export type TrialFilter = z.infer<typeof trialFilterSchema>;

@@ -1,6 +1,6 @@
 export type DealerRoutes = {
-  Dealers: undefined;
+  Dealers: { postcode?: string; country?: string; service?: string; selected?: string } | undefined;
   Dealer: { dealerId: string };
   RequestTrial: { productId?: string; dealerId?: string; clientId?: string } | undefined;
-  Trials: { trialId?: string } | undefined;
+  Trials: { trialId?: string; box?: string; show?: string } | undefined;
 };
