@@ -11,7 +11,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { SwitchField } from '@/components/form/ToggleField';
 import type { Form } from '@/components/form/use-zod-form';
-import { OrderButtons } from '@/features/admin/components/OrderButtons';
+import { OrderButtons } from '@/components/OrderButtons';
 import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { blankItem } from '../builder.vm';
