@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
-import { formatWeekday } from '@domain/dates';
+import { Grid } from '@/components/Grid';
 import { Page } from '@/components/Page';
-import { Text } from '@/components/Text';
-import { useNow } from '@/lib/clock';
-import { useMe } from '@/lib/me';
-import { colors } from '@/styles';
-import { Hero } from '@/ui-kit/Hero';
+import { Column } from '@/components/Stack';
+import { CpdCard } from '@/features/cpd/components/CpdCard';
+import { Greeting } from '@/features/home/components/Greeting';
+import { NeedsAttention } from '@/features/home/components/NeedsAttention';
+import { RecentClients } from '@/features/home/components/RecentClients';
+import { Shortcuts } from '@/features/home/components/Shortcuts';
+import { useSize } from '@/lib/layout';
 
 export default function Home(): ReactNode {
+  const isPhone = useSize() === 'phone';
   return (
     <Page>
-      <Hero>
-        <Text color={colors.white}>{formatWeekday(useNow())}</Text>
-        <Text variant="page" heading={1} color={colors.white}>
-          {useMe().name}
-        </Text>
-      </Hero>
+      <Greeting />
+      <Shortcuts />
+      <Grid ragged min={380} most={2} gap="lg">
+        <NeedsAttention most={isPhone ? 3 : 6} />
+        <Column><Grid min={132} most={2}><CpdCard /></Grid>{!isPhone && <RecentClients />}</Column>
+      </Grid>
     </Page>
   );
 }

@@ -3,20 +3,23 @@ import { Portal } from 'react-native-paper';
 import type { Member, User } from '@domain/accounts/user';
 import { ConfirmHost } from '@/components/confirm';
 import { LockGate } from '@/features/lock/components/LockGate';
+import { InboxWatcher } from '@/features/notifications/components/InboxWatcher';
 import { MeContext } from '@/lib/me';
 import { AccountProvider } from '@/providers/AccountProvider';
 import { deferred } from './deferred';
 import { SignedIn } from './SignedIn';
 
+const DeletionPending = deferred(() => import('../deletion-pending'));
 const ProfileSetup = deferred(() => import('../profile-setup'));
 
 const isMember = (user: User): user is Member => user.profession !== null && user.region !== null;
 
 function Stage({ user }: { user: User }): ReactNode {
+  if (user.deletionRequestedAt) return <DeletionPending user={user} />;
   if (!isMember(user)) return <ProfileSetup user={user} />;
   return (
     <MeContext value={user}>
-      <SignedIn />
+      <SignedIn /><InboxWatcher />
     </MeContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
-import type { Destination } from './destinations';
+import type { Destination } from '@/components/destinations';
 import { goTo, usePlace } from './navigator';
 import { SCREENS } from './screens';
 

@@ -5,13 +5,20 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { keysOf } from '@domain/terms';
 import { Icon } from '@/components/Icon';
+import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
+import { useUnreadCount } from '@/features/notifications/notifications.api';
 import { useSize } from '@/lib/layout';
 import { colors, radius, space } from '@/styles';
 import { Logo, Mark } from '@/ui-kit/Logo';
 import { DestinationLink } from './DestinationLink';
-import { DESTINATIONS, type Destination } from './destinations';
+import { DESTINATIONS, type Destination } from '@/components/destinations';
 import { usePlace, useScreens } from './navigator';
+
+function Unread({ isRail }: { isRail: boolean }): ReactNode {
+  const count = useUnreadCount();
+  return count > 0 && <View style={isRail && styles.railCount}><Pill tone="severe" label={count > 99 ? '99+' : String(count)} /></View>;
+}
 
 function Item({ to, isRail }: { to: Destination; isRail: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -24,10 +31,10 @@ function Item({ to, isRail }: { to: Destination; isRail: boolean }): ReactNode {
       hoverStyle={!isCurrent && styles.hovered}
     >
       <Icon name={DESTINATIONS[to]} color={color} />
-      <Text strong center={isRail} color={color} style={isRail && styles.railLabel}>
+      <Text strong fill={!isRail} center={isRail} color={color} style={isRail && styles.railLabel}>
         {t(`nav.${to}`)}
       </Text>
-    </DestinationLink>
+    {to === 'Notifications' && <Unread isRail={isRail} />}</DestinationLink>
   );
 }
 
@@ -83,6 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
   },
   railLabel: { fontSize: 12, lineHeight: 16 },
+  railCount: { position: 'absolute', top: 2, right: space.xs },
   current: { backgroundColor: colors.tealTint },
   hovered: { backgroundColor: colors.tealMist },
 });

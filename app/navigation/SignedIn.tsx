@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ShellContext, type Shell } from '@/components/page-context';
+import { useWording } from '@/features/wording/wording.api';
 import { useSize } from '@/lib/layout';
 import { colors } from '@/styles';
 import { container, goBack, notePlace, useScreens, type DrawerRoutes } from './navigator';
@@ -33,6 +34,8 @@ const readAddress: typeof getStateFromPath = (path, config) => {
 };
 
 function Screens(): ReactNode {
+  // Fetched now, so that licensed wording is on the device before it goes offline.
+  useWording();
   return (
     <View role="main" style={styles.main}>
       <Stack.Navigator

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, shadows, space } from '@/styles';
 import { DestinationLink } from './DestinationLink';
-import { DESTINATIONS, TAB_DESTINATIONS } from './destinations';
+import { DESTINATIONS, TAB_DESTINATIONS } from '@/components/destinations';
 import { openDrawer, usePlace } from './navigator';
 
 function Face({ icon, label, current }: { icon: IconName; label: string; current: boolean }): ReactNode {

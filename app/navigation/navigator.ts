@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { useMe } from '@/lib/me';
 import type { Routes } from '@/lib/routes';
-import type { Destination } from './destinations';
+import type { Destination } from '@/components/destinations';
 import { destinationOf, SCREENS } from './screens';
 
 export type DrawerRoutes = { Main: NavigatorScreenParams<Routes> };

@@ -24,7 +24,7 @@ export const clientSchema = z.object({
 export type ClientBody = z.infer<typeof clientSchema>;
 
 /** Rules that depend on the date, as messages by field. */
-export function clientProblems({ dob }: ClientBody, today: Day): Record<string, string> {
+export function clientProblems({ dob }: Pick<ClientBody, 'dob'>, today: Day): Record<string, string> {
   if (dob > today) return { dob: 'A birth date cannot be in the future.' };
   return dob < '1900-01-01' ? { dob: 'Check the year: it is before 1900.' } : {};
 }

@@ -5,10 +5,9 @@ import { between, id, instant, prose } from '../schema';
 export const heightCm = between(50, 250, 'cm');
 export const weightKg = between(2, 350, 'kg');
 
-export const measurementSchema = z
+/** What is measured, apart from whom and when. */
+export const measuresSchema = z
   .object({
-    clientId: id,
-    takenAt: instant,
     heightCm: heightCm.nullish(),
     weightKg: weightKg.nullish(),
     /** The body's hip width when seated, not a chair's. */
@@ -21,7 +20,11 @@ export const measurementSchema = z
     path: ['heightCm'],
     message: 'Enter at least one measure.',
   });
+
+export const measurementSchema = measuresSchema.safeExtend({ clientId: id, takenAt: instant });
 export type MeasurementBody = z.infer<typeof measurementSchema>;
 
+export const NOT_IN_FUTURE = 'A measurement cannot be dated in the future.';
+
 export const measurementProblems = ({ takenAt }: MeasurementBody, today: Day): Record<string, string> =>
-  dayOf(takenAt) > today ? { takenAt: 'A measurement cannot be dated in the future.' } : {};
+  dayOf(takenAt) > today ? { takenAt: NOT_IN_FUTURE } : {};

@@ -10,6 +10,8 @@ type Question = {
   /** Says what will happen, or what will go. */ body: string;
   action: string;
   destructive?: boolean;
+  /** A harsher second choice. Taking it answers no to the question itself. */
+  also?: { label: string; onPress: () => unknown };
 };
 
 const useQuestion = create<{ asked?: Question & { resolve: (agreed: boolean) => void } }>(() => ({}));
@@ -44,6 +46,7 @@ export function ConfirmHost(): ReactNode {
   return (
     <Sheet title={asked.title} onClose={() => answer(false)} footer={footer}>
       <Text>{asked.body}</Text>
+{asked.also && <Button variant="dangerOutline" label={asked.also.label} onPress={() => { answer(false); return asked.also?.onPress(); }} />}
     </Sheet>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Pill, type PillProps } from '@/components/Pill';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 
 export type Metric = {
@@ -12,17 +13,26 @@ export type Metric = {
   value?: string;
   unit?: string;
   pill?: PillProps;
+  /** A quiet line under the title, such as the date. */
+  note?: string;
   onPress?: () => void;
 };
 
-export function MetricCard({ icon, title, value, unit, pill, onPress }: Metric): ReactNode {
+export function MetricCard({ icon, title, value, unit, pill, note, onPress }: Metric): ReactNode {
   return (
-    <Card gap="sm" onPress={onPress}>
+    <Card gap="sm" onPress={onPress} style={styles.card}>
       <Row gap="sm">
-        <IconTile icon={icon} size={32} />
-        <Text strong quiet fill numberOfLines={2}>
-          {title}
-        </Text>
+        <IconTile icon={icon} size={36} />
+        <Column fill gap="none">
+          <Text strong numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {note !== undefined && (
+            <Text variant="caption" quiet>
+              {note}
+            </Text>
+          )}
+        </Column>
       </Row>
       {value !== undefined && (
         <Row gap="xs" align="baseline" wrap>
@@ -36,3 +46,5 @@ export function MetricCard({ icon, title, value, unit, pill, onPress }: Metric):
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { justifyContent: 'space-between' }, title: { lineHeight: 19 } });

@@ -1,6 +1,6 @@
 import type { RouteName } from '@/lib/routes';
 import { deferred } from '../deferred';
-import type { Destination } from '../destinations';
+import type { Destination } from '@/components/destinations';
 import { accountScreens } from './account';
 import { adminScreens } from './admin';
 import { assessmentScreens } from './assessments';

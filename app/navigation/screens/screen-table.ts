@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { RouteName, ScreenProps } from '@/lib/routes';
-import type { Destination } from '../destinations';
+import type { Destination } from '@/components/destinations';
 
 export type ScreenEntry<Props = never> = {
   /** The web address, and the path of a `plumbline://` link. */

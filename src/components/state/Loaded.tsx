@@ -5,7 +5,7 @@ import { useOnline } from '@/lib/network';
 import { ErrorView, MissingView, OfflineView } from './ProblemView';
 import { Skeleton } from './Skeleton';
 
-type Query<T> = Pick<UseQueryResult<T>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
+export type Query<T> = Pick<UseQueryResult<T>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
 
 /** What stands in for a query that has no data: loading, offline, gone or failed. */
 export function Awaiting({ query, rows }: { query: Query<unknown>; rows?: number }): ReactNode {

@@ -1,1 +1,32 @@
-export const home = {};
+export const home = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  due_one: '{{count}} review due',
+  due_other: '{{count}} reviews due',
+  drafts_one: '{{count}} draft to finish',
+  drafts_other: '{{count}} drafts to finish',
+  both: '{{due}} and {{drafts}}',
+  clear: 'No reviews due and no drafts waiting',
+  welcome: 'Add a client, or try a tool without saving',
+  shortcuts: {
+    Tools: { label: 'Tools', detail: 'Score an assessment' },
+    Clients: { label: 'Clients', detail: 'Open a record' },
+    Catalogue: { label: 'Catalogue', detail: 'Browse equipment' },
+    Learning: { label: 'Learning', detail: 'Courses and webinars' },
+    Dealers: { label: 'Dealers', detail: 'Find one nearby' },
+  },
+  attention: 'Needs attention',
+  recent: 'Recent clients',
+  upToDate: {
+    title: 'You are up to date',
+    body: 'Drafts to finish and reviews that fall due will be listed here.',
+  },
+  firstClient: { title: 'Start with a client', body: 'Their drafts and reviews will be listed here.' },
+  task: {
+    draft: '{{name}}, {{answered}} of {{of}} answered',
+    today: '{{name}} review due today',
+    overdue_one: '{{name}} {{count}} day overdue',
+    overdue_other: '{{name}} {{count}} days overdue',
+    later: '{{name}} review on {{day}}',
+  },
+  agenda: { due: 'Reviews due', drafts: 'Drafts to finish', later: 'Coming up' },
+};
