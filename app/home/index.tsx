@@ -17,7 +17,12 @@ export default function Home(): ReactNode {
       <Shortcuts />
       <Grid ragged min={380} most={2} gap="lg">
         <NeedsAttention most={isPhone ? 3 : 6} />
-        <Column><Grid min={132} most={2}><CpdCard /></Grid>{!isPhone && <RecentClients />}</Column>
+        <Column>
+          <Grid min={132} most={2}>
+            <CpdCard />
+          </Grid>
+          {!isPhone && <RecentClients />}
+        </Column>
       </Grid>
     </Page>
   );

@@ -19,7 +19,8 @@ function Stage({ user }: { user: User }): ReactNode {
   if (!isMember(user)) return <ProfileSetup user={user} />;
   return (
     <MeContext value={user}>
-      <SignedIn /><InboxWatcher />
+      <SignedIn />
+      <InboxWatcher />
     </MeContext>
   );
 }

@@ -17,7 +17,13 @@ import { usePlace, useScreens } from './navigator';
 
 function Unread({ isRail }: { isRail: boolean }): ReactNode {
   const count = useUnreadCount();
-  return count > 0 && <View style={isRail && styles.railCount}><Pill tone="severe" label={count > 99 ? '99+' : String(count)} /></View>;
+  return (
+    count > 0 && (
+      <View style={isRail && styles.railCount}>
+        <Pill tone="severe" label={count > 99 ? '99+' : String(count)} />
+      </View>
+    )
+  );
 }
 
 function Item({ to, isRail }: { to: Destination; isRail: boolean }): ReactNode {
@@ -34,7 +40,8 @@ function Item({ to, isRail }: { to: Destination; isRail: boolean }): ReactNode {
       <Text strong fill={!isRail} center={isRail} color={color} style={isRail && styles.railLabel}>
         {t(`nav.${to}`)}
       </Text>
-    {to === 'Notifications' && <Unread isRail={isRail} />}</DestinationLink>
+      {to === 'Notifications' && <Unread isRail={isRail} />}
+    </DestinationLink>
   );
 }
 

@@ -46,7 +46,16 @@ export function ConfirmHost(): ReactNode {
   return (
     <Sheet title={asked.title} onClose={() => answer(false)} footer={footer}>
       <Text>{asked.body}</Text>
-{asked.also && <Button variant="dangerOutline" label={asked.also.label} onPress={() => { answer(false); return asked.also?.onPress(); }} />}
+      {asked.also && (
+        <Button
+          variant="dangerOutline"
+          label={asked.also.label}
+          onPress={() => {
+            answer(false);
+            return asked.also?.onPress();
+          }}
+        />
+      )}
     </Sheet>
   );
 }

@@ -13,18 +13,25 @@ describe('the agenda', () => {
 
   function listed(fields, assessments = [newest, older]) {
     const agenda = agendaOf([{ ...clientBody(fields), id: 'c' }], assessments, today);
-    return Object.entries(agenda).flatMap(([group, tasks]) => tasks.map((task) => `${group} ${task.assessment.id}`));
+    return Object.entries(agenda).flatMap(([group, tasks]) =>
+      tasks.map((task) => `${group} ${task.assessment.id}`),
+    );
   }
 
-  test('reviews only the newest result of a tool', () => expect(listed({ reviewDates: { newest: today, older: today } })).toEqual(['due newest']));
+  test('reviews only the newest result of a tool', () =>
+    expect(listed({ reviewDates: { newest: today, older: today } })).toEqual(['due newest']));
 
-  test('tomorrow’s review is not yet due', () => expect(listed({ reviewDates: { newest: '2027-01-08' } })).toEqual(['later newest']));
+  test('tomorrow’s review is not yet due', () =>
+    expect(listed({ reviewDates: { newest: '2027-01-08' } })).toEqual(['later newest']));
 
-  test('a cleared review date lists nothing', () => expect(listed({ reviewDates: { newest: null } })).toEqual([]));
+  test('a cleared review date lists nothing', () =>
+    expect(listed({ reviewDates: { newest: null } })).toEqual([]));
 
-  test('a review that has been begun is listed as its draft', () => expect(listed({ reviewDates: { newest: today } }, [newest, draft])).toEqual(['drafts draft']));
+  test('a review that has been begun is listed as its draft', () =>
+    expect(listed({ reviewDates: { newest: today } }, [newest, draft])).toEqual(['drafts draft']));
 
-  test('an archived client is left out', () => expect(listed({ archived: true }, [newest, draft])).toEqual([]));
+  test('an archived client is left out', () =>
+    expect(listed({ archived: true }, [newest, draft])).toEqual([]));
 });
 
 test('each measure keeps its own newest value and date', () => {
@@ -40,6 +47,7 @@ test.each([
   ['AU', '1948-03-01', '2034-01-07'],
   ['AU', '2020-05-02', '2045-05-02'],
   ['NZ', '2020-05-02', '2037-01-07'],
-])('in %s, the record of someone born %s and last seen on 7 January 2027 is kept until %s', (country, dob, until) =>
-  expect(keepUntil(country, dob, '2027-01-07')).toBe(until),
+])(
+  'in %s, the record of someone born %s and last seen on 7 January 2027 is kept until %s',
+  (country, dob, until) => expect(keepUntil(country, dob, '2027-01-07')).toBe(until),
 );

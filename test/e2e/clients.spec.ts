@@ -4,11 +4,14 @@ import { newAccount, openAs } from './support/accounts';
 import { atPhoneAndDesktop, button, choose, expect, field, test } from './support/test';
 
 const EMPTY = 'No clients yet – add your first client';
-const add = (account, collection, body) => account.put(`/${collection}/${randomUUID()}`, { ...body, updatedAt: new Date() });
+const add = (account, collection, body) =>
+  account.put(`/${collection}/${randomUUID()}`, { ...body, updatedAt: new Date() });
 const stored = (account, collection) => expect.poll(async () => (await account.get(`/${collection}`)).items);
 
 atPhoneAndDesktop(() => {
-  test('Acceptance check 1: a new account’s Clients shows the empty state and an Add button', async ({ page }) => {
+  test('Acceptance check 1: a new account’s Clients shows the empty state and an Add button', async ({
+    page,
+  }) => {
     await openAs(page, await newAccount());
     await page.getByRole('link', { name: 'Clients' }).click();
     await expect(page.getByText(EMPTY)).toBeVisible();
@@ -46,7 +49,8 @@ atPhoneAndDesktop(() => {
       await button(page, answer).click();
     }
     await expect(page.getByText(EMPTY)).toBeVisible();
-    for (const collection of ['clients', 'assessments', 'measurements', 'reports']) await stored(account, collection).toEqual([]);
+    for (const collection of ['clients', 'assessments', 'measurements', 'reports'])
+      await stored(account, collection).toEqual([]);
     await expect(account.get(`/reports/${report.id}/pdf`)).rejects.toThrow(/404|410/);
   });
 });
@@ -58,7 +62,10 @@ test('every client field and measure survives Back, a save and a reload', async 
   await button(page, 'Add client').click();
   await field(page, 'Name').fill('Ōtaki Sample');
   await page.getByRole('checkbox', { name: 'given consent' }).press('Space');
-  for (const [typed, message] of [['31/02/1938', 'Enter a real date'], ['1/1/2999', 'cannot be in the future']]) {
+  for (const [typed, message] of [
+    ['31/02/1938', 'Enter a real date'],
+    ['1/1/2999', 'cannot be in the future'],
+  ]) {
     await field(page, 'Date of birth').fill(typed);
     await button(page, 'Save').click();
     await expect(page.getByText(message)).toBeVisible();
@@ -102,7 +109,9 @@ test('every client field and measure survives Back, a save and a reload', async 
   await page.getByRole('textbox', { name: 'Buttock to back of knee' }).fill('48 cm');
   await field(page, 'Notes').fill('Chair scales');
   await button(page, 'Save').click();
-  await stored(account, 'measurements').toMatchObject([{ weightKg: 72.5, seatWidthCm: 43, seatDepthCm: 48, notes: 'Chair scales' }]);
+  await stored(account, 'measurements').toMatchObject([
+    { weightKg: 72.5, seatWidthCm: 43, seatDepthCm: 48, notes: 'Chair scales' },
+  ]);
 
   await page.reload();
   await expect(page.getByText('born 3 Apr 1938')).toBeVisible();
@@ -111,7 +120,11 @@ test('every client field and measure survives Back, a save and a reload', async 
 
 test('the list searches, sorts, archives and restores, and shows one client at a time', async ({ page }) => {
   const account = await newAccount();
-  const early = await add(account, 'clients', clientBody({ displayName: "Ann O'Sample", identifier: '20417' }));
+  const early = await add(
+    account,
+    'clients',
+    clientBody({ displayName: "Ann O'Sample", identifier: '20417' }),
+  );
   const late = await add(account, 'clients', clientBody({ displayName: 'Zoe Ōtaki' }));
   await add(account, 'assessments', bradenBody(early.id));
   await add(account, 'measurements', measurementBody(early.id));
@@ -122,7 +135,11 @@ test('the list searches, sorts, archives and restores, and shows one client at a
   await expect(cards).toHaveText([/Zoe Ōtaki.*Braden 12.*High/, /Ann O'Sample/]);
   await choose(page, 'Sort and show', 'Name');
   await expect(cards).toHaveText([/Ann/, /Zoe/]);
-  for (const [query, name] of [['otaki', /Zoe/], ['O’Sample', /Ann/], ['2041', /Ann/]]) {
+  for (const [query, name] of [
+    ['otaki', /Zoe/],
+    ['O’Sample', /Ann/],
+    ['2041', /Ann/],
+  ]) {
     await page.getByRole('searchbox').fill(query);
     await expect(cards).toHaveText([name]);
   }

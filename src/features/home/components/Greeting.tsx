@@ -50,7 +50,8 @@ export function Greeting(): ReactNode {
             {t(`greeting.${partOfDay(now.getHours())}`)}
           </Text>
         </Column>
-        {!isPhone && assess}<Bell />
+        {!isPhone && assess}
+        <Bell />
       </Row>
       {workload}
       {isPhone && assess}
