@@ -1,8 +1,9 @@
+import type { Tone } from '../brand';
 import type { LatestMeasures } from '../clients/measures';
 import { roundTo } from '../numbers';
 import { NEEDS_TAGS, type NeedsTag } from '../terms';
 import type { UnpricedProduct } from './product';
-import { seatSizesOf, type SeatSize } from './sizes';
+import { seatSizesOf, smallestFirst, type SeatSize } from './sizes';
 
 /** The person. As in a measurement, the seat figures are the body's: hip width and thigh length. */
 export type FitCriteria = {
@@ -10,6 +11,8 @@ export type FitCriteria = {
   seatWidthCm?: number | null;
   seatDepthCm?: number | null;
   needsTags: NeedsTag[];
+  /** The weight on the record, which still rules equipment out while the clinician tries another figure. */
+  recordedKg?: number | null;
 };
 
 export const VERDICTS = {
@@ -19,6 +22,13 @@ export const VERDICTS = {
   excluded: 'Does not fit',
 };
 export type Verdict = keyof typeof VERDICTS;
+
+export const VERDICT_TONES: Record<Verdict, Tone> = {
+  fits: 'good',
+  unchecked: 'neutral',
+  check: 'caution',
+  excluded: 'severe',
+};
 
 /** A product takes the gravest verdict among its tests. */
 export const GRAVITY: Record<Verdict, number> = { fits: 0, unchecked: 1, check: 2, excluded: 3 };
@@ -94,9 +104,9 @@ const gravest = (findings: Finding[]): Verdict =>
     'fits',
   );
 
-export type SeatFit = { size: SeatSize; verdict: Verdict; findings: Finding[] };
+type SeatFit = { size: SeatSize; verdict: Verdict; findings: Finding[] };
 
-export function seatFit(size: SeatSize, person: FitCriteria): SeatFit {
+function seatFit(size: SeatSize, person: FitCriteria): SeatFit {
   const findings = [widthFinding(size, person.seatWidthCm), depthFinding(size, person.seatDepthCm)];
   return { size, findings, verdict: gravest(findings) };
 }
@@ -114,13 +124,22 @@ function bestSeat(sizes: SeatSize[], person: FitCriteria): SeatFit | undefined {
     )[0];
 }
 
+/** Seating has a seat unless it is only a support, such as a backrest or a headrest. */
 const isSatIn = ({ category, needsTags }: UnpricedProduct): boolean =>
-  category === 'seating' || needsTags.some((tag) => SEATED_NEEDS.includes(tag));
+  (category === 'seating' && needsTags.join() !== 'postural_support') ||
+  needsTags.some((tag) => SEATED_NEEDS.includes(tag));
+
+function loadFinding(product: UnpricedProduct, { weightKg, recordedKg }: FitCriteria): Finding {
+  const found = weightFinding(product, weightKg);
+  const most = product.maxUserKg;
+  if (found.verdict === 'excluded' || most == null || recordedKg == null || recordedKg <= most) return found;
+  return finding('excluded', `Rated to ${most} kg: under the recorded weight of ${recordedKg} kg`);
+}
 
 export function fitOf(product: UnpricedProduct, person: FitCriteria): Fit {
   const seat = bestSeat(seatSizesOf(product), person);
   const seatFindings = seat?.findings ?? (isSatIn(product) ? seatFit({}, person).findings : []);
-  const findings = [weightFinding(product, person.weightKg), ...seatFindings];
+  const findings = [loadFinding(product, person), ...seatFindings];
   const sized = seatFindings.some(({ verdict }) => verdict !== 'unchecked');
   return {
     verdict: gravest(findings),
@@ -129,6 +148,16 @@ export function fitOf(product: UnpricedProduct, person: FitCriteria): Fit {
     needsMet: person.needsTags.filter((tag) => product.needsTags.includes(tag)),
   };
 }
+
+/** Each size on offer, smallest first. The weight counts too, so no size of an overloaded product "fits". */
+export const sizeVerdicts = (
+  product: UnpricedProduct,
+  person: FitCriteria,
+): { size: SeatSize; verdict: Verdict }[] =>
+  smallestFirst(seatSizesOf(product)).map((size) => ({
+    size,
+    verdict: gravest([loadFinding(product, person), ...seatFit(size, person).findings]),
+  }));
 
 export const needsWords = (tags: NeedsTag[]): string => tags.map((tag) => NEEDS_TAGS[tag]).join(' · ');
 

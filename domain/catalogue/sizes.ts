@@ -18,3 +18,10 @@ export function sizeLabel({ widthCm, depthCm }: SeatSize): string {
   if (depthCm == null) return `${widthCm} cm wide`;
   return widthCm == null ? `${depthCm} cm deep` : `${widthCm} × ${depthCm} cm`;
 }
+
+/** "46" or "41–51", or nothing when no width is listed. */
+export function widthRange(product: Sized): string | undefined {
+  const widths = seatSizesOf(product).flatMap(({ widthCm }) => widthCm ?? []);
+  if (widths.length === 0) return undefined;
+  return [...new Set([Math.min(...widths), Math.max(...widths)])].join('–');
+}

@@ -7,7 +7,9 @@ const withUnit = (figure: number | null | undefined, unit: string): string =>
   figure == null ? '' : `${figure} ${unit}`;
 
 /** The figures that fit is judged on, then the supplier's own rows in their order. */
-export function specificationsOf(product: UnpricedProduct): Specification[] {
+export function specificationsOf(
+  product: Omit<UnpricedProduct, 'id' | 'imageUrls' | 'docUrls'>,
+): Specification[] {
   const figures = Object.entries({
     'Maximum user weight': withUnit(product.maxUserKg, 'kg'),
     'Minimum user weight': withUnit(product.minUserKg, 'kg'),

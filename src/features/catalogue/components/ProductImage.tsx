@@ -7,6 +7,8 @@ import { serverUrl } from '@/lib/http';
 import { useOnline } from '@/lib/network';
 import { colors, radius } from '@/styles';
 
+export const PICTURE_SHAPE = 5 / 4;
+
 const CATEGORY_ICONS: Record<Category, IconName> = {
   mobility: 'wheelchair-accessibility',
   seating: 'seat-outline',
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.tealMist,
   },
-  wide: { width: '100%', aspectRatio: 5 / 4 },
+  wide: { width: '100%', aspectRatio: PICTURE_SHAPE },
 });

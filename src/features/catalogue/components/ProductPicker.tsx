@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterProducts, indexProducts } from '@domain/catalogue/browse';
+import { filterProducts } from '@domain/catalogue/browse';
 import { CATEGORIES } from '@domain/catalogue/categories';
 import type { Product } from '@domain/catalogue/product';
 import { ListRow, Rows } from '@/components/ListRow';
@@ -8,7 +8,7 @@ import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
 import { Awaiting } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
-import { useProducts } from '../catalogue.api';
+import { searchIndexOf, useProducts } from '../catalogue.api';
 import { ProductImage } from './ProductImage';
 
 const MOST_SHOWN = 40;
@@ -24,7 +24,7 @@ export function ProductPicker({ onChoose, onClose, exclude = [] }: Props): React
   const { t } = useTranslation(['catalogue', 'common']);
   const [query, setQuery] = useState('');
   const products = useProducts();
-  const index = indexProducts(products.data ?? []);
+  const index = searchIndexOf(products.data);
   const found = filterProducts(index, { query }).filter(({ id }) => !exclude.includes(id));
   return (
     <Sheet

@@ -1,0 +1,153 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fitOf } from '@domain/catalogue/fit';
+import type { Product } from '@domain/catalogue/product';
+import { compareSpecifications } from '@domain/catalogue/specifications';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useSize } from '@/lib/layout';
+import { colors, radius, space } from '@/styles';
+import type { Match } from '../match.vm';
+import { Findings, VerdictPill } from './Findings';
+import { isWithheld, Price } from './Price';
+import { ProductImage } from './ProductImage';
+
+/** On a phone the label takes a line of its own, which leaves the width to the products. */
+function Line({ label, cells }: { label: string; cells: ReactNode[] }): ReactNode {
+  const isPhone = useSize() === 'phone';
+  return (
+    <Row role="row" wrap={isPhone} align="flex-start" gap="none" style={[styles.columns, styles.line]}>
+      <View role="rowheader" style={isPhone ? styles.labelAbove : styles.labelBeside}>
+        <Text variant={isPhone ? 'caption' : 'body'} quiet>
+          {label}
+        </Text>
+      </View>
+      {cells.map((cell, place) => (
+        <Column key={place} role="cell" fill gap="sm">
+          {cell}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function FitCell({ product, match }: { product: Product; match: Match }): ReactNode {
+  const fit = fitOf(product, match.criteria);
+  const decisive = fit.findings.filter(({ verdict }) => verdict === fit.verdict && verdict !== 'fits');
+  return (
+    <>
+      <VerdictPill verdict={fit.verdict} />
+      {useSize() === 'phone' ? (
+        decisive.map(({ text }) => (
+          <Text key={text} variant="caption">
+            {text}
+          </Text>
+        ))
+      ) : (
+        <Findings fit={fit} />
+      )}
+    </>
+  );
+}
+
+type Props = {
+  products: Product[];
+  match?: Match;
+  onOpen: (id: string) => void;
+  onRemove: (id: string) => void;
+};
+
+export function Comparison({ products, match, onOpen, onRemove }: Props): ReactNode {
+  const { t } = useTranslation('catalogue');
+  const isPhone = useSize() === 'phone';
+  const [onlyDifferences, setOnlyDifferences] = useState(false);
+  const several = products.length > 1;
+  const rows = compareSpecifications(products).filter(
+    ({ differs }) => differs || !onlyDifferences || !several,
+  );
+  const variant = isPhone ? 'caption' : 'body';
+  const priced = products.every(isWithheld) ? products.slice(0, 1) : products;
+  return (
+    <Card gap="xs">
+      {several && (
+        <SwitchRow
+          label={t('compare.onlyDifferences')}
+          value={onlyDifferences}
+          onChange={setOnlyDifferences}
+        />
+      )}
+      <View role="table" aria-label={t('compare.title')}>
+        <Row role="row" align="flex-start" gap="none" style={[styles.columns, styles.heads]}>
+          {!isPhone && (
+            <View role="columnheader" style={[styles.labelBeside, styles.corner]}>
+              <Text quiet>{t('product.title')}</Text>
+            </View>
+          )}
+          {products.map((product) => (
+            <Column key={product.id} role="columnheader" fill>
+              <View style={styles.head}>
+                <Touchable role="link" onPress={() => onOpen(product.id)} style={styles.opener}>
+                  <ProductImage product={product} />
+                  <Text variant={isPhone ? 'caption' : 'item'} strong color={colors.teal}>
+                    {product.name}
+                  </Text>
+                </Touchable>
+                <View style={[styles.remove, isPhone && styles.tucked]}>
+                  <IconButton
+                    icon="close-circle"
+                    color={colors.outline}
+                    label={t('compare.remove', { name: product.name })}
+                    onPress={() => onRemove(product.id)}
+                  />
+                </View>
+              </View>
+            </Column>
+          ))}
+        </Row>
+        <Line
+          label={t('compare.price')}
+          cells={priced.map((product) => (
+            <Price key={product.id} product={product} />
+          ))}
+        />
+        {match && (
+          <Line
+            label={t('fit.titleFor', { name: match.name })}
+            cells={products.map((product) => (
+              <FitCell key={product.id} product={product} match={match} />
+            ))}
+          />
+        )}
+        {rows.map(({ label, values, differs }) => (
+          <Line
+            key={label}
+            label={label}
+            cells={values.map((value, place) => (
+              <Text key={place} variant={variant} strong={differs && value !== undefined} quiet={!value}>
+                {value ?? t('compare.notListed')}
+              </Text>
+            ))}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { columnGap: space.md, rowGap: space.xs },
+  heads: { paddingTop: space.xs, paddingBottom: space.md },
+  line: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+  labelAbove: { width: '100%' },
+  labelBeside: { width: '19%' },
+  corner: { alignSelf: 'flex-end' },
+  head: { maxWidth: 300 },
+  opener: { gap: space.sm, borderRadius: radius.field },
+  remove: { position: 'absolute', top: 0, right: 0 },
+  tucked: { top: -14, right: -14 },
+});
