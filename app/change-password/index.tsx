@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { ShellContext } from '@/components/page-context';
 import { toast } from '@/components/toast';
+import { SettingsSplit } from '@/features/settings/components/SettingsSplit';
 import { changePassword } from '@/features/settings/settings.api';
 import { useMe } from '@/lib/me';
 
@@ -25,20 +26,22 @@ export default function ChangePassword(): ReactNode {
     },
   });
   return (
-    <Page back width="form" title={t('password.title')} subtitle={useMe().email}>
-      <Card gap="lg">
-        <PasswordField control={form.control} name="password" label={t('password.current')} />
-        <PasswordField
-          control={form.control}
-          name="newPassword"
-          label={t('password.next')}
-          hint={t('password.hint')}
-          autoComplete="new-password"
-          onSubmitEditing={form.submit}
-        />
-        <Submit form={form} label={t('password.title')} />
-      </Card>
-      <Notice icon="devices" text={t('password.note')} />
-    </Page>
+    <SettingsSplit open="ChangePassword">
+      <Page back width="form" title={t('password.title')} subtitle={useMe().email}>
+        <Card gap="lg">
+          <PasswordField control={form.control} name="password" label={t('password.current')} />
+          <PasswordField
+            control={form.control}
+            name="newPassword"
+            label={t('password.next')}
+            hint={t('password.hint')}
+            autoComplete="new-password"
+            onSubmitEditing={form.submit}
+          />
+          <Submit form={form} label={t('password.title')} />
+        </Card>
+        <Notice icon="devices" text={t('password.note')} />
+      </Page>
+    </SettingsSplit>
   );
 }

@@ -10,6 +10,7 @@ import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { ApplicationForm } from '@/features/settings/components/ApplicationForm';
 import { SettingRow } from '@/features/settings/components/SettingRow';
+import { SettingsSplit } from '@/features/settings/components/SettingsSplit';
 import { useMe } from '@/lib/me';
 import type { ScreenProps } from '@/lib/routes';
 import { colors } from '@/styles';
@@ -26,31 +27,33 @@ export default function DealerApplication({ navigation }: ScreenProps<'DealerApp
   const { t } = useTranslation('settings', { keyPrefix: 'dealer' });
   const { dealerStatus: status, dealerReason, businessNumber } = useMe();
   return (
-    <Page back width="form" title={t('title')}>
-      <Hero>
-        <Icon name={ICONS[status]} size={32} color={colors.white} />
-        <Text variant="section" heading={2} color={colors.white}>
-          {t(`${status}.headline`)}
-        </Text>
-        <Text color={colors.white}>{t(`${status}.body`)}</Text>
-      </Hero>
-      {dealerReason ? <Notice tone="caution" title={t('reason')} text={dealerReason} /> : null}
-      <Card gap="lg">
-        {status === 'verified' ? (
-          <>
-            <Facts facts={[[t('number'), businessNumber]]} />
-            <Button label={t('openRequests')} onPress={() => navigation.navigate('Trials')} />
-          </>
-        ) : (
-          <ApplicationForm status={status} />
-        )}
-      </Card>
-      <Card title={t('benefits')}>
-        <Rows>
-          <SettingRow icon="tag-outline" title={t('prices')} subtitle={t('pricesDetail')} />
-          <SettingRow icon="truck-outline" title={t('requests')} subtitle={t('requestsDetail')} />
-        </Rows>
-      </Card>
-    </Page>
+    <SettingsSplit open="DealerApplication">
+      <Page back width="form" title={t('title')}>
+        <Hero>
+          <Icon name={ICONS[status]} size={32} color={colors.white} />
+          <Text variant="section" heading={2} color={colors.white}>
+            {t(`${status}.headline`)}
+          </Text>
+          <Text color={colors.white}>{t(`${status}.body`)}</Text>
+        </Hero>
+        {dealerReason ? <Notice tone="caution" title={t('reason')} text={dealerReason} /> : null}
+        <Card gap="lg">
+          {status === 'verified' ? (
+            <>
+              <Facts facts={[[t('number'), businessNumber]]} />
+              <Button label={t('openRequests')} onPress={() => navigation.navigate('Trials')} />
+            </>
+          ) : (
+            <ApplicationForm status={status} />
+          )}
+        </Card>
+        <Card title={t('benefits')}>
+          <Rows>
+            <SettingRow icon="tag-outline" title={t('prices')} subtitle={t('pricesDetail')} />
+            <SettingRow icon="truck-outline" title={t('requests')} subtitle={t('requestsDetail')} />
+          </Rows>
+        </Card>
+      </Page>
+    </SettingsSplit>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { saveProfile } from '@/features/auth/auth.api';
 import { ProfileFields } from '@/features/auth/components/ProfileFields';
+import { SettingsSplit } from '@/features/settings/components/SettingsSplit';
 import { ownProfile } from '@/features/settings/own-profile';
 import { useMe } from '@/lib/me';
 
@@ -27,13 +28,15 @@ export default function Profile(): ReactNode {
     },
   });
   return (
-    <FormPage title={t('profile.title')} subtitle={me.email} form={form}>
-      <Card gap="lg">
-        <ProfileFields form={form} />
-      </Card>
-      <Text variant="caption" quiet>
-        {t('profile.note')}
-      </Text>
-    </FormPage>
+    <SettingsSplit open="Profile">
+      <FormPage title={t('profile.title')} subtitle={me.email} form={form}>
+        <Card gap="lg">
+          <ProfileFields form={form} />
+        </Card>
+        <Text variant="caption" quiet>
+          {t('profile.note')}
+        </Text>
+      </FormPage>
+    </SettingsSplit>
   );
 }

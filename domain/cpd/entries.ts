@@ -6,11 +6,11 @@ export const ACTIVITY_KINDS = {
   workshop: 'Course or workshop',
   conference: 'Conference',
   in_service: 'In-service',
-  supervision: 'Supervision or mentoring',
-  peer_group: 'Journal club or peer review',
+  supervision: 'Supervision',
+  peer_group: 'Peer group',
   reading: 'Reading or recording',
-  teaching: 'Teaching or presenting',
-  quality: 'Research or quality project',
+  teaching: 'Teaching',
+  quality: 'Research or audit',
 };
 export type ActivityKind = keyof typeof ACTIVITY_KINDS;
 

@@ -14,8 +14,9 @@ const OTHER_ZONES: Partial<Record<Region, string>> = {
   'NZ-CIT': 'Pacific/Chatham',
 };
 
+export const zoneOfRegion = (region: Region | null): string =>
+  region ? (OTHER_ZONES[region] ?? USUAL_ZONES[countryOf(region)]) : USUAL_ZONES.AU;
+
 /** The day on which an instant falls where the user practises, whatever the server's own zone. */
-export function dayInRegion(instant: Date, region: Region | null): Day {
-  const zone = region ? (OTHER_ZONES[region] ?? USUAL_ZONES[countryOf(region)]) : USUAL_ZONES.AU;
-  return dayOf(new TZDate(instant, zone));
-}
+export const dayInRegion = (instant: Date, region: Region | null): Day =>
+  dayOf(new TZDate(instant, zoneOfRegion(region)));

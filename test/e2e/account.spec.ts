@@ -33,7 +33,8 @@ test('CPD logged offline counts at once, earns a badge and reaches the summary',
   await expect(page.getByRole('group', { name: '10 hours in a year' })).toContainText('Earned');
   await expect(page.getByRole('group', { name: '20 hours in a year' })).toContainText('10.5 of 20 h');
 
-  await row(page, 'Reflection needed').click();
+  await expect(page.getByText('1 reflection needed')).toBeVisible();
+  await row(page, 'Seating workshop').click();
   await field(page, 'Reflection').fill('Pelvis first, then <everything> else.');
   await button(page, 'Save').click();
   await expect(row(page, 'Waiting to sync')).toBeVisible();

@@ -18,7 +18,7 @@ const READ_AFTER_MINUTES = 3000;
 const NOTICES: (Omit<Notice, 'key' | 'sentAt'> & { minutesAgo: number })[] = [
   {
     minutesAgo: 190,
-    topic: 'webinar',
+    topic: 'update',
     title: 'New webinars are open for registration',
     body: 'Attend live and the hours go into your CPD log by themselves.',
     link: '/learning',

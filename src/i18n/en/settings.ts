@@ -1,10 +1,13 @@
 export const settings = {
   title: 'Settings',
   signOut: 'Sign out',
+  signOutDetail: 'Takes your records off this device',
+  working: 'Working',
   groups: { security: 'Security', data: 'Your data', notifications: 'Notify me about', account: 'Account' },
   sync: { title: 'Sync and offline work', detail: 'What has reached the server, and what is waiting' },
   profile: {
     title: 'Your profile',
+    detail: 'Name, profession, region and registration',
     edit: 'Edit profile',
     registration: 'Registration {{number}}',
     admin: 'Supplier admin',
@@ -63,8 +66,8 @@ export const settings = {
     current: 'This device',
     others: 'Other devices',
     noOthers: 'You are not signed in anywhere else.',
-    signedIn: 'Signed in {{day}} at {{time}}',
-    lastActive: 'Last active {{day}} at about {{time}}',
+    signedIn: 'Signed in {{day}}, {{time}}',
+    lastActive: 'Active {{day}}, {{time}}',
     signOutOne: 'Sign out {{name}}',
     signOutOthers: 'Sign out all other devices',
     confirmBody:
@@ -75,7 +78,6 @@ export const settings = {
   export: {
     title: 'Download all my data',
     detail: 'Every record and your CPD log, in one file',
-    working: 'Gathering your data',
     fileName: 'Plumbline data {{day}}',
   },
   deletion: {
@@ -84,6 +86,9 @@ export const settings = {
     copyTitle: '1. Keep a copy first',
     copyBody:
       'The law may require you to keep health records for seven years or more in Australia, and ten in New Zealand. Plumbline may hold your only copy of them, and of your CPD evidence.',
+    unsent_one: '1 change has not reached the server, and the download will lack it until it does.',
+    unsent_other:
+      '{{count}} changes have not reached the server, and the download will lack them until they do.',
     effectsTitle: '2. Know what happens',
     now: 'Straight away',
     nowDetail: 'Every device is signed out, this one is wiped, and we confirm by email.',

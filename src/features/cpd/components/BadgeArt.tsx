@@ -32,7 +32,7 @@ export function BadgeArt({ code, size = 96, locked }: Props): ReactNode {
           <Stop offset="1" stopColor={deep} />
         </LinearGradient>
       </Defs>
-      <G opacity={locked ? 0.55 : 1} strokeLinejoin="round" strokeLinecap="round">
+      <G opacity={locked ? 0.7 : 1} strokeLinejoin="round" strokeLinecap="round">
         <Path d="M38 76l-13 34 15-4 9 12 11-32z" fill={deep} />
         <Path d="M82 76l13 34-15-4-9 12-11-32z" fill={light} />
         <Polygon points={SHAPES[shape]} fill={face} stroke={face} strokeWidth={7} />

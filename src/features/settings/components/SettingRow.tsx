@@ -1,17 +1,10 @@
 import type { ReactNode } from 'react';
-import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { colors } from '@/styles';
+import type { Signpost } from '../pages.vm';
 
-type Props = {
-  icon: IconName;
-  title: string;
-  subtitle?: string;
-  destructive?: boolean;
-  trailing?: ReactNode;
-  onPress?: () => void;
-};
+type Props = Signpost & { trailing?: ReactNode; onPress?: () => void };
 
 export function SettingRow({ icon, destructive, ...row }: Props): ReactNode {
   return (
