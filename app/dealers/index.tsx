@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   listAlone: { flex: 1 },
   listBeside: { width: '38%', minWidth: 380, maxWidth: 460 },
   map: { paddingVertical: 24, paddingRight: 24 },
-  status: { paddingBottom: space.sm },
+  status: { paddingBottom: space.md },
 });

@@ -11,6 +11,8 @@ export const clientRefOf = (
 ): string | null =>
   clientId ? `${requestId.slice(0, 4)}-${requestId.slice(4, 8)}`.toUpperCase() : clientRef || null;
 
+export const SHAREABLE_MEASURES = ['weightKg', 'seatWidthCm', 'seatDepthCm'] as const;
+
 const NOT_NAMES = ['client', 'the', 'mrs', 'miss'];
 
 /** Whether typed text seems to hold part of a person's name. It prompts a second look, and blocks nothing. */

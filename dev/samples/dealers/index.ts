@@ -4,6 +4,7 @@ import { dealers as directory } from '@server/features/dealers/dealers.tables';
 import { users } from '@server/features/me/me.tables';
 import type { SampleSet } from '../sample-set';
 import { DIRECTORY } from './directory';
+import { addRequests } from './requests';
 
 export const dealers: SampleSet = {
   async add(context) {
@@ -17,5 +18,6 @@ export const dealers: SampleSet = {
         ? services.db.update(users).set({ dealerId }).where(eq(users.id, id))
         : services.db.insert(users).values({ ...login, name, email, region, dealerId }));
     }
+    await addRequests(context);
   },
 };

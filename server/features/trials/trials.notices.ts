@@ -7,8 +7,8 @@ import { staffOf } from '../dealers/dealers.queries';
 import { users } from '../me/me.tables';
 import { notify, subscribers } from '../notifications/notifications.send';
 
-/** All that a mail or a notice can draw on. What was written or measured stays behind sign-in. */
-type Envelope = Pick<Trial, 'id' | 'kind' | 'userId' | 'requester' | 'dealerId' | 'dealerName' | 'updatedAt'>;
+/** All that a mail or a notice can draw on. Who asked, and what they wrote or measured, stays in the request. */
+type Envelope = Pick<Trial, 'id' | 'kind' | 'userId' | 'dealerId' | 'dealerName' | 'updatedAt'>;
 
 type TrialEvent = 'sent' | 'withdrawn' | 'acknowledged' | 'updated' | 'closed';
 
@@ -24,7 +24,7 @@ function wordsFor(event: TrialEvent, trial: Envelope): { audience: SQL; title: s
   return {
     audience: staffOf(trial.dealerId),
     title: event === 'sent' ? `New ${request}` : `A ${request} was withdrawn`,
-    body: `${trial.requester.name || 'A clinician'} ${event === 'sent' ? 'sent' : 'withdrew'} a ${request} to ${trial.dealerName}.`,
+    body: `A clinician ${event === 'sent' ? 'sent' : 'withdrew'} a ${request} to ${trial.dealerName}.`,
   };
 }
 

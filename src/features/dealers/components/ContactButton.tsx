@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Dealer } from '@domain/dealers/dealer';
 import { Button, type ButtonProps } from '@/components/Button';
 import { useAppNavigation } from '@/lib/routes';
-import { dial } from '../dial';
+import { dial } from '../contact';
 
 type Look = Pick<ButtonProps, 'variant' | 'compact' | 'fill'>;
 
-export function CallButton({ phone, ...look }: Look & { phone: string }): ReactNode {
+function CallButton({ phone, ...look }: Look & { phone: string }): ReactNode {
   const { t } = useTranslation('dealers');
   return (
     phone !== '' && (

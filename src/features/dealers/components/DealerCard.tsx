@@ -19,6 +19,11 @@ type Props = Entry & { selected: boolean; onPress: () => void };
 export function DealerCard({ dealer, heading, selected, onPress }: Props): ReactNode {
   const { t } = useTranslation('dealers');
   const navigation = useAppNavigation();
+  const named = dealer.services.map((service) => DEALER_SERVICES[service]);
+  const services =
+    selected || named.length <= 3
+      ? named
+      : [...named.slice(0, 2), t('moreServices', { count: named.length - 2 })];
   return (
     <Column gap="sm">
       {heading !== undefined && (
@@ -35,8 +40,8 @@ export function DealerCard({ dealer, heading, selected, onPress }: Props): React
         >
           <DealerSummary dealer={dealer} selected={selected} />
           {dealer.services.length > 0 && (
-            <Text variant="caption" color={colors.teal} numberOfLines={selected ? undefined : 1}>
-              {dealer.services.map((service) => DEALER_SERVICES[service]).join(' · ')}
+            <Text variant="caption" color={colors.teal}>
+              {services.join(' · ')}
             </Text>
           )}
         </Touchable>

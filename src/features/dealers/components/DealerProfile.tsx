@@ -15,11 +15,10 @@ import { ListRow, Rows } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
 import { useSize } from '@/lib/layout';
 import { colors } from '@/styles';
 import { Hero, HeroChips } from '@/ui-kit/Hero';
-import { dial } from '../dial';
+import { dial } from '../contact';
 import { usePosition } from '../position';
 import { ContactButton } from './ContactButton';
 import { DealerMap } from './DealerMap';
@@ -42,7 +41,7 @@ function Contact({ dealer }: Props): ReactNode {
   const tile = (icon: IconName): ReactNode => <IconTile icon={icon} tone="brand" />;
   const calling = (number: string): object | false =>
     number !== '' && {
-      onPress: () => dial(number).catch(toast.failed),
+      onPress: () => dial(number),
       trailing: <Icon name="phone-outgoing-outline" color={colors.teal} />,
     };
   const address = [dealer.address, `${whereabouts(dealer)} ${dealer.postcode}`].join('\n').trim();

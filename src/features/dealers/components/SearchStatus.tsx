@@ -32,10 +32,7 @@ export function SearchStatus({
   const { t } = useTranslation(['dealers', 'common']);
   if (place) {
     return (
-      <Line
-        icon="map-marker-radius-outline"
-        text={t('distancesFrom', { locality: place.locality, postcode })}
-      >
+      <Line icon="map-marker-radius-outline" text={t('distancesFrom', { locality: place.locality })}>
         {namesake && (
           <Button
             variant="text"

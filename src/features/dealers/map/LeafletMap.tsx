@@ -11,8 +11,8 @@ import { MapControls } from './MapControls';
 const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, background: MAP_COLORS.sea } as const;
 /** Room for a pin above its point, the zoom buttons and the credit. */
 const FRAMING: L.FitBoundsOptions = {
-  paddingTopLeft: [36, 56],
-  paddingBottomRight: [72, 32],
+  paddingTopLeft: [24, 52],
+  paddingBottomRight: [60, 28],
   maxZoom: ZOOMS.framed,
 };
 
@@ -91,7 +91,7 @@ export function LeafletMap({
   }, [still]);
 
   useEffect(() => {
-    drawn.current?.map.fitBounds(L.latLngBounds([south, west], [north, east]), FRAMING);
+    drawn.current?.map.fitBounds(L.latLngBounds([south, west], [north, east]).pad(0.08), FRAMING);
   }, [north, south, west, east, still]);
 
   useEffect(() => onChanged(), [pins, origin, selectedId]);

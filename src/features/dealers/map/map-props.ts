@@ -17,11 +17,11 @@ export type MapProps = {
 };
 
 export const MAP_COLORS = {
-  sea: '#bfdde8',
+  sea: '#b5dae6',
   coast: '#8db4c4',
-  land: '#edf2e1',
-  urban: '#faf7ef',
-  border: '#aab09a',
+  land: '#e1edd2',
+  urban: '#fbf8f1',
+  border: '#9aa88a',
   town: '#1f2937',
   suburb: '#55595f',
 };
