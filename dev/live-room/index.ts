@@ -1,3 +1,4 @@
 import type { LiveRoom } from '@/lib/live-room';
+import { RecordingRoom } from './RecordingRoom';
 
-export const liveRoom: LiveRoom | undefined = undefined;
+export const liveRoom: LiveRoom = { View: RecordingRoom };

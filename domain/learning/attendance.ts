@@ -34,3 +34,5 @@ export const secondsPresent = ({ spans }: Presence): number =>
   Math.floor(spans.reduce((total, [from, to]) => total + to - from, 0) / 1000);
 
 export const secondsRequired = (durationMin: number): number => durationMin * 60 * REQUIRED_SHARE;
+
+export const minutesRequired = (durationMin: number): number => Math.ceil(secondsRequired(durationMin) / 60);

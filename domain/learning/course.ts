@@ -1,6 +1,9 @@
 import * as z from 'zod';
+import { COURSE_BADGES } from '../cpd/badges';
+import { creditSchema } from '../cpd/certificate';
+import { cpdHours } from '../records/cpd';
 import { between, id, instant, line, oneOf, prose } from '../schema';
-import { cpdHours, pictureUrl, videoUrl } from './fields';
+import { pictureUrl, videoUrl } from './fields';
 import { LONGEST_REPORT_SECONDS } from './progress';
 import { COURSE_KINDS, SUBJECTS } from './terms';
 
@@ -12,30 +15,34 @@ const answerSchema = z.object({
   feedback: line(600),
 });
 
-const blockSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('text'), text: prose(10_000).regex(/\S/, 'Write the text.') }),
-  z.object({
-    kind: z.literal('picture'),
-    url: pictureUrl,
-    caption: line(500).min(1, 'Describe the picture for people who cannot see it.'),
-  }),
-  z.object({
-    kind: z.literal('video'),
-    url: videoUrl,
-    caption: line(4000).min(1, 'Say what the video shows, for people who cannot watch it.'),
-  }),
-  z.object({
-    kind: z.literal('question'),
-    prompt: line(600).min(1, 'Write the question.'),
-    answers: z
-      .array(answerSchema)
-      .min(2)
-      .max(MOST.answers)
-      .refine((answers) => answers.filter(({ correct }) => correct).length === 1, {
-        message: 'Mark exactly one answer as correct.',
-      }),
-  }),
-]);
+const blockSchema = z.discriminatedUnion(
+  'kind',
+  [
+    z.object({ kind: z.literal('text'), text: prose(10_000).regex(/\S/, 'Write the text.') }),
+    z.object({
+      kind: z.literal('picture'),
+      url: pictureUrl,
+      caption: line(500).min(1, 'Describe the picture for people who cannot see it.'),
+    }),
+    z.object({
+      kind: z.literal('video'),
+      url: videoUrl,
+      caption: line(4000).min(1, 'Say what the video shows, for people who cannot watch it.'),
+    }),
+    z.object({
+      kind: z.literal('question'),
+      prompt: line(600).min(1, 'Write the question.'),
+      answers: z
+        .array(answerSchema)
+        .min(2)
+        .max(MOST.answers)
+        .refine((answers) => answers.filter(({ correct }) => correct).length === 1, {
+          message: 'Mark exactly one answer as correct.',
+        }),
+    }),
+  ],
+  'Choose what this part holds.',
+);
 export type Block = z.infer<typeof blockSchema>;
 export type Question = Extract<Block, { kind: 'question' }>;
 
@@ -58,8 +65,7 @@ const details = z.object({
   summary: line(600),
   cpdHours,
   coverUrl: pictureUrl.nullable(),
-  /** The name of the course's own badge, if it has one. */
-  badgeName: line(40).nullable(),
+  badgeId: oneOf(COURSE_BADGES).nullable(),
   /** An inactive course is a draft or retired: only those who have already begun it still see it. */
   active: z.boolean(),
 });
@@ -97,6 +103,8 @@ export const enrolmentSchema = z.object({
   secondsSpent: z.int(),
   seenAt: instant,
   completedAt: instant.nullable(),
+  /** The course's hours on the day it was completed. */
+  hoursEarned: z.number().nullable(),
   certificateId: id.nullable(),
 });
 export type Enrolment = z.infer<typeof enrolmentSchema>;
@@ -104,7 +112,6 @@ export type Enrolment = z.infer<typeof enrolmentSchema>;
 /** A course in the list, with the caller's own progress. */
 export const courseSchema = details.extend({
   id,
-  badgeId: z.string().nullable(),
   lessonCount: z.int(),
   lessons: z.array(outlineSchema),
   enrolment: enrolmentSchema.nullable(),
@@ -123,3 +130,7 @@ export const studyReportSchema = z.object({
   done: z.boolean().default(false),
 });
 export type StudyReport = z.infer<typeof studyReportSchema>;
+
+/** `credit` comes only with the one report that finishes the course. */
+export const studyResultSchema = z.object({ enrolment: enrolmentSchema, credit: creditSchema.nullable() });
+export type StudyResult = z.infer<typeof studyResultSchema>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { cpdHours } from '../records/cpd';
 import { between, day, id, instant, line, oneOf } from '../schema';
-import { cpdHours, pictureUrl, videoUrl } from './fields';
+import { pictureUrl, videoUrl } from './fields';
 import { instantOf, wallClock } from './schedule';
 import { SCHEDULE_ZONES, WEBINAR_STATUSES } from './terms';
 

@@ -1,1 +1,4 @@
-export type { TableParams as LearningParams } from '@/lib/routes/admin';
+export { AdminCourses } from './courses';
+export { AdminCourse, AdminWebinarEditor } from './editors';
+export { AdminWebinar } from './webinar';
+export { AdminWebinars } from './webinars';

@@ -131,7 +131,7 @@ CREATE TABLE "courses" (
 	"summary" text NOT NULL,
 	"cpd_hours" real NOT NULL,
 	"cover_url" text,
-	"badge_name" text,
+	"badge_id" text,
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
@@ -145,6 +145,7 @@ CREATE TABLE "enrolments" (
 	"seconds_spent" integer DEFAULT 0 NOT NULL,
 	"seen_at" timestamp (3) with time zone NOT NULL,
 	"completed_at" timestamp (3) with time zone,
+	"hours_earned" real,
 	"certificate_id" uuid,
 	CONSTRAINT "enrolments_once" UNIQUE("user_id","course_id")
 );

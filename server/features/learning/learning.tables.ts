@@ -22,7 +22,7 @@ export const courses = pgTable('courses', {
   summary: text().notNull(),
   cpdHours: real().notNull(),
   coverUrl: text(),
-  badgeName: text(),
+  badgeId: text().$type<Course['badgeId']>(),
   active: boolean().notNull(),
 });
 
@@ -58,6 +58,7 @@ export const enrolments = pgTable(
     secondsSpent: integer().notNull().default(0),
     seenAt: moment().notNull(),
     completedAt: moment(),
+    hoursEarned: real(),
     certificateId: uuid(),
   },
   (table) => [

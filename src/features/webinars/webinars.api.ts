@@ -36,3 +36,6 @@ export function useWebinarActions(id: string): WebinarActions {
     beat: (visitId) => http.post<Webinar>(`/webinars/${id}/presence`, { visitId }).then(show),
   };
 }
+
+export const fetchCalendarFile = (id: string): Promise<string> =>
+  http.request({ url: `/webinars/${id}/calendar`, responseType: 'text' });

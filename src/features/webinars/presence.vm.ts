@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { BEAT_MS } from '@domain/learning/attendance';
+import type { Webinar } from '@domain/learning/webinar';
+import { isUnreachable } from '@/lib/api-error';
+import { newId } from '@/lib/ids';
+import { useRecordWriter } from '@/lib/sync';
+import { useWebinarActions } from './webinars.api';
+
+/** Tells the server that this device is in the room, from mounting to unmounting. */
+export function usePresence({ id, certificateId }: Webinar): void {
+  const queries = useQueryClient();
+  const actions = useWebinarActions(id);
+  const { syncNow } = useRecordWriter();
+  const beat = useEffectEvent((visitId: string) => {
+    actions.beat(visitId).then(
+      (after) => after.certificateId !== certificateId && syncNow(),
+      (error) => {
+        // The server bridges a few lost beats. A refusal means that the webinar has ended.
+        if (!isUnreachable(error)) void queries.invalidateQueries({ queryKey: ['webinars'] });
+      },
+    );
+  });
+
+  useEffect(() => {
+    const visitId = newId();
+    beat(visitId);
+    const timer = setInterval(() => beat(visitId), BEAT_MS);
+    return () => {
+      clearInterval(timer);
+      beat(visitId);
+    };
+  }, []);
+}
