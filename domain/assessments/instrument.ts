@@ -102,6 +102,8 @@ export type Instrument = {
   limits: string[];
   /** Scores a finished form. `total` is the sum of the answers' points. */
   score(form: { answers: Answers; total: number; age?: number }): Outcome;
+  /** The bands that an unfinished form points to, for an instrument that has no total to tell. */
+  provisional?(answers: Answers): Band[];
   /** For a form that branches. Without it, every item but text is required. */
   need?(key: string, answers: Answers): 'required' | 'optional' | 'skipped';
   /** Answers that disagree across items, as messages by item. */

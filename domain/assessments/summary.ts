@@ -26,7 +26,7 @@ export type AssessmentSummary = {
   series: string;
 };
 
-const LONGEST_BADGE = 16;
+const LONGEST_BADGE = 20;
 
 export const formatScore = ({ scale }: Instrument, score: number): string =>
   score.toFixed(scale && scale.step < 1 ? 1 : 0);

@@ -58,18 +58,22 @@ export const templateProblems = (template: Template): Problem[] => [
   ...bandProblems(template),
 ];
 
-/** The totals that the items allow. A builder's half-typed numbers are left out. */
-export function totalsOf(items: TemplateItem[]): Range {
-  const whole = (value: unknown): number => (Number.isInteger(value) ? Number(value) : 0);
-  const readable = items
-    .map((item) => ({
+export const totalsOf = (items: TemplateItem[]): Range => rangeOf(items.map(customItem).filter(isScored));
+
+/** As much of a half-built template as can be drawn and scored. */
+export function usablePart(template: Template): Template {
+  const whole = (value: unknown): number | null => (Number.isInteger(value) ? Number(value) : null);
+  return {
+    ...template,
+    items: template.items.map(({ options, ...item }) => ({
       ...item,
       min: whole(item.min),
       max: whole(item.max),
-      options: item.options?.filter(({ points }) => Number.isInteger(points)),
-    }))
-    .map(customItem);
-  return rangeOf(readable.filter(isScored));
+      scored: item.scored && whole(item.max) !== null,
+      options: options?.filter(({ points }, place) => Number.isInteger(points) && options.findIndex((other) => other.points === points) === place),
+    })),
+    bands: template.bands.filter(({ min, max }) => Number.isInteger(min) && Number.isInteger(max)),
+  };
 }
 
 /** Cuts a range into bands of nearly equal width. */

@@ -1,4 +1,5 @@
 import type { Tone } from '../../brand';
+import { SHORT_BAND_NAMES } from '../starters';
 import type { Template, TemplateItem } from '../template';
 import { isScored, rangeOf } from '../answers';
 import { byTotal, NOT_BANDED } from '../bands';
@@ -32,13 +33,13 @@ export function customItem({ key, label, kind, options, min, max, unit, scored }
   };
 }
 
-export function customBands({ bands, higherIsBetter }: Pick<Template, 'bands' | 'higherIsBetter'>): Band[] {
+function customBands({ bands, higherIsBetter }: Template): Band[] {
   const last = bands.length - 1;
   return [...bands]
     .sort((a, b) => a.min - b.min)
     .map((band, place) => {
       const severity = (higherIsBetter ? last - place : place) / last;
-      return { ...band, key: band.label, tone: TONES[Math.round(severity * (TONES.length - 1))] ?? 'brand' };
+      return { ...band, key: band.label, short: SHORT_BAND_NAMES.get(band.label), tone: TONES[Math.round(severity * (TONES.length - 1))] ?? 'brand' };
     });
 }
 

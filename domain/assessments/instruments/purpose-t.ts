@@ -9,7 +9,7 @@ const NOT_AT_RISK: Band = { key: 'not_at_risk', label: 'Not at risk', tone: 'goo
 const PRIMARY: Band = {
   key: 'primary_prevention',
   label: 'At risk – primary prevention',
-  short: 'At risk',
+  short: 'At risk – primary',
   tone: 'caution',
   reviewDays: REVIEW_DAYS.routine,
   consider: [REPOSITION_AT_RISK],
@@ -17,7 +17,7 @@ const PRIMARY: Band = {
 const SECONDARY: Band = {
   key: 'secondary_prevention',
   label: 'At risk – secondary prevention/treatment',
-  short: 'Injury or scar',
+  short: 'At risk – secondary',
   tone: 'severe',
   reviewDays: REVIEW_DAYS.soon,
   consider: [REPOSITION_HIGH_RISK],
@@ -31,6 +31,14 @@ const anyFlagged = (fields: Item[], answers: Answers): boolean =>
   fields.some((field) => flagged(field, answers));
 const hasInjury = (answers: Answers): boolean =>
   keysOf(SITES).some((site) => skinAt(site, answers) === 'injury');
+
+const reportsInjury = (answers: Answers): boolean => ticksOf(answers.screen_skin).includes('current_injury');
+
+function pathway(answers: Answers): Band {
+  if (!anyFlagged(SCREENING, answers)) return NOT_AT_RISK;
+  const isScarred = answers.injury_history === 'previous_with_scar';
+  return reportsInjury(answers) || hasInjury(answers) || isScarred ? SECONDARY : PRIMARY;
+}
 
 export const purposeT: Instrument = {
   type: 'purpose_t',
@@ -62,7 +70,7 @@ export const purposeT: Instrument = {
     if (screened && !anyFlagged(SCREENING, answers) && anyFlagged(STEP_TWO_FIELDS, answers))
       return { screen_judgement: 'Screening is clear, but step 2 holds findings. Change one or the other.' };
     if (
-      ticksOf(answers.screen_skin).includes('current_injury') &&
+      reportsInjury(answers) &&
       isAnswered(SKIN_ITEM, answers) &&
       !hasInjury(answers)
     )
@@ -71,11 +79,8 @@ export const purposeT: Instrument = {
       };
     return {};
   },
-  score({ answers }) {
-    if (!anyFlagged(SCREENING, answers)) return { score: null, band: NOT_AT_RISK };
-    const injuredOrScarred = hasInjury(answers) || answers.injury_history === 'previous_with_scar';
-    return { score: null, band: injuredOrScarred ? SECONDARY : PRIMARY };
-  },
+  score: ({ answers }) => ({ score: null, band: pathway(answers) }),
+  provisional: (answers) => (anyFlagged(SCREENING, answers) ? [pathway(answers)] : []),
   findings: (answers, items) => [
     ...sitesOfConcern(answers).map((site) => ({
       label: siteName(site, answers),

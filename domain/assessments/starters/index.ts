@@ -9,3 +9,10 @@ export const STARTER_TEMPLATES = new Map<string, Template>([
   ['00000000-0000-4000-8000-000000000002', mobility],
   ['00000000-0000-4000-8000-000000000003', pressure],
 ]);
+
+const SHORT_NAMES = ['Few concerns', 'Plan review', 'Priority review'];
+
+/** By label, so that a copy keeps a short name only for as long as it keeps the band's own. */
+export const SHORT_BAND_NAMES = new Map(
+  [...STARTER_TEMPLATES.values()].flatMap(({ bands }) => bands.map(({ label }, place) => [label, SHORT_NAMES[place]] as const)),
+);

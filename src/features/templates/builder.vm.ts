@@ -1,7 +1,9 @@
 import { use, useState } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { copyOfTemplate } from '@domain/assessments/settle';
 import type { Template, TemplateItem } from '@domain/assessments/template';
+import { usablePart } from '@domain/assessments/template-rules';
 import { templateSchema } from '@domain/records/template';
 import { useZodForm, type Form } from '@/components/form/use-zod-form';
 import { ShellContext } from '@/components/page-context';
@@ -12,6 +14,12 @@ import { useRecordWriter, type Local } from '@/lib/sync';
 export function blankItem(kind: TemplateItem['kind']): TemplateItem {
   const options = kind === 'choice' ? [0, 1].map((points) => ({ label: '', points })) : undefined;
   return { key: newId(), label: '', kind, options };
+}
+
+/** The template as it stands in the builder, as far as it can be drawn. */
+export function useTemplateSoFar(control: Control<Template>): Template {
+  const [area, title, items, bands, higherIsBetter] = useWatch({ control, name: ['area', 'title', 'items', 'bands', 'higherIsBetter'] });
+  return usablePart({ area, title, items, bands, higherIsBetter });
 }
 
 export type BuilderSource = { editing?: Local<'templates'>; copying?: Template & { id: string } };

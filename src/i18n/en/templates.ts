@@ -20,7 +20,7 @@ export const templates = {
   title: 'Title',
   area: 'Area',
   preview: 'Preview',
-  previewOf: 'Preview: {{name}}',
+  previewHint: 'Try it here. These answers are not kept.',
   items: {
     title: 'Items',
     name: 'Item {{number}}',

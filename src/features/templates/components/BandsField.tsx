@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { customBands } from '@domain/assessments/instruments/custom';
+import { customInstrument } from '@domain/assessments/instruments/custom';
 import { bandScale } from '@domain/assessments/scale';
 import type { Template } from '@domain/assessments/template';
-import { evenBands, totalsOf } from '@domain/assessments/template-rules';
+import { evenBands, totalsOf, usablePart } from '@domain/assessments/template-rules';
 import { TEMPLATE_LIMITS } from '@domain/records/template';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -20,16 +20,13 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/styles';
 import { BandScale } from '@/ui-kit/BandScale';
+import { useTemplateSoFar } from '../builder.vm';
 
 function Coverage({ control }: { control: Control<Template> }): ReactNode {
   const { t } = useTranslation('templates');
-  const [items, bands, higherIsBetter] = useWatch({ control, name: ['items', 'bands', 'higherIsBetter'] });
-  const totals = totalsOf(items);
-  const readable = bands.filter(({ min, max }) => Number.isInteger(min) && Number.isInteger(max));
-  const scale = bandScale({
-    bands: customBands({ bands: readable, higherIsBetter }),
-    scale: { ...totals, step: 1 },
-  });
+  const template = useTemplateSoFar(control);
+  const totals = totalsOf(template.items);
+  const scale = bandScale(customInstrument(template));
   return (
     <>
       <Text quiet>{t('bands.totals', totals)}</Text>
@@ -44,14 +41,14 @@ export function BandsField({ form }: { form: Form<Template> }): ReactNode {
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'bands' });
 
   function spread(bands: { label: string }[]): void {
-    const ranges = evenBands(totalsOf(getValues('items')), bands.length);
+    const ranges = evenBands(totalsOf(usablePart(getValues()).items), bands.length);
     replace(ranges.map((range, place) => ({ ...range, label: bands[place]?.label ?? '' })));
   }
 
   /** Bands that are still evenly spread make room. Once the user has set an edge, none is moved. */
   function add(): void {
     const bands = getValues('bands');
-    const totals = totalsOf(getValues('items'));
+    const totals = totalsOf(usablePart(getValues()).items);
     const even = evenBands(totals, bands.length).every(
       ({ min, max }, place) => bands[place]?.min === min && bands[place].max === max,
     );

@@ -20,15 +20,17 @@ export function TypedAnswer({ item, short }: { item: Item; short?: boolean }): R
   const worksheet = useWorksheet();
   const answer = useWorksheetState(({ entries }) => entries.answers[key]);
   const problem = useWorksheetState(({ evaluation }) => evaluation.problems[key]);
-  const inHand = useWorksheetState(({ current }) => current === key);
+  const ownTurn = useWorksheetState(({ current, turn }) => (current === key ? turn : null));
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [editing, setEditing] = useState(false);
   const number = item.kind === 'number' ? item : undefined;
 
+  const isNumber = Boolean(number);
+
   useEffect(() => {
-    if (inHand && number) input.current?.focus();
-  }, [inHand, number]);
+    if (ownTurn !== null && isNumber) input.current?.focus();
+  }, [ownTurn, isNumber]);
 
   // On the way to 170, a 1 is too low but not yet wrong.
   const unfinished =
@@ -42,7 +44,8 @@ export function TypedAnswer({ item, short }: { item: Item; short?: boolean }): R
         autoComplete="off"
         // The decimal keypad has no minus sign.
         inputMode={number && number.min >= 0 ? 'decimal' : 'text'}
-        multiline={!number && !short}
+        returnKeyType={number && 'done'}
+multiline={!number && !short}
         maxLength={number ? 20 : LONGEST_ANSWER}
         invalid={Boolean(error)}
         value={read(item, typed) === answer ? typed : String(answer ?? '')}

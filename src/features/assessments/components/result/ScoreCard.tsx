@@ -43,9 +43,7 @@ function SinceLastTime({
     <Row gap="sm" align="flex-start">
       <Icon name={ARROWS[direction]} color={tones[tone].text} />
       <Column fill gap="none">
-        <Text>
-          <Text strong>{headline}:</Text> {detail}
-        </Text>
+        <Row wrap gap="none"><Text strong>{headline}: </Text><Text>{detail}</Text></Row>
         {note !== undefined && (
           <Text variant="caption" quiet>
             {note}

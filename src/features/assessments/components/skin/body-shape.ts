@@ -31,7 +31,7 @@ export type Landmark = Spot & { site: DrawnSite; part: keyof typeof PAIRS | 'sac
 
 /** From behind, the person's left is on the left. */
 export const LANDMARKS: Landmark[] = [
-  { site: 'sacrum', part: 'sacrum', side: 0, x: 0, y: 179, labelY: 118 },
+  { site: 'sacrum', part: 'sacrum', side: 0, x: 0, y: 179, labelY: 141 },
   ...keysOf(PAIRS).flatMap((part): Landmark[] => [
     { ...PAIRS[part], site: `${part}_left`, part, side: -1 },
     { ...PAIRS[part], site: `${part}_right`, part, side: 1 },
