@@ -1,12 +1,23 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { AxiosAdapter, AxiosRequestConfig } from 'axios';
 import type { Paged } from '@domain/schema';
 import { createHttpClient, type HttpClient } from './http-client';
 import { exclusively } from './locks';
 import { forgetSession, useStanding } from './session';
+import { settleSignOut } from './sign-out-notice';
 import { tokenVault } from './token-vault';
 
 let serverOrigin = '';
 let client: HttpClient;
+let nextTry: ReturnType<typeof setTimeout> | undefined;
+
+/** Keeps trying to tell the server of a sign-out that was made without a connection. */
+export function deliverSignOut(): void {
+  settleSignOut(client).catch(() => {
+    clearTimeout(nextTry);
+    nextTry = setTimeout(deliverSignOut, 30_000);
+  });
+}
 
 export function connectTo(origin: string, adapter?: AxiosAdapter): void {
   serverOrigin = origin;
@@ -19,6 +30,8 @@ export function connectTo(origin: string, adapter?: AxiosAdapter): void {
       if (useStanding.getState().user?.id === accountId) void forgetSession({ expired: true });
     },
   });
+  onlineManager.subscribe(deliverSignOut);
+  deliverSignOut();
 }
 
 /** The full address of a picture or document that our server names by its path. */

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { Grant } from '@domain/accounts/credentials';
 import type { User } from '@domain/accounts/user';
+import { openTabLine } from './tabs';
 import { tokenVault } from './token-vault';
 
 const KEY = 'plumbline:session';
@@ -31,10 +32,18 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
+// Tabs share one cookie, so they sign in and out together.
+const tabs = openTabLine<Pick<Standing, 'user' | 'expiredEmail'>>('session', ({ user, expiredEmail }) => {
+  if (user?.id === useStanding.getState().user?.id) return;
+  void tokenVault.write(null);
+  useStanding.setState({ user, expiredEmail, fresh: user !== null });
+});
+
 export async function beginSession({ user, ...tokens }: Grant): Promise<void> {
   await tokenVault.write(tokens);
   await cacheUser(user);
   useStanding.setState({ user, fresh: true, expiredEmail: undefined });
+  tabs.tell({ user });
 }
 
 /** A reply that arrives after its account has signed out is dropped. */
@@ -48,5 +57,6 @@ export async function rememberUser(user: User): Promise<void> {
 /** Forgets the tokens and the profile. Records on the device are left alone. */
 export async function forgetSession({ expired = false } = {}): Promise<void> {
   useStanding.setState(({ user }) => ({ user: null, expiredEmail: expired ? user?.email : undefined }));
+  tabs.tell(useStanding.getState());
   await Promise.all([tokenVault.write(null), AsyncStorage.removeItem(KEY)]);
 }

@@ -1,7 +1,8 @@
 import type { Grant } from '@domain/accounts/credentials';
 import type { Preferences, Profile, User } from '@domain/accounts/user';
-import { http } from '@/lib/http';
+import { deliverSignOut, http } from '@/lib/http';
 import { beginSession, forgetSession, rememberUser } from '@/lib/session';
+import { oweSignOut, settleSignOut } from '@/lib/sign-out-notice';
 import { tokenVault } from '@/lib/token-vault';
 
 export type CodeRequest = { route: 'signup' | 'code' | 'forgot'; email: string; password?: string };
@@ -11,14 +12,18 @@ export async function requestCode({ route, ...body }: CodeRequest): Promise<void
 }
 
 export async function signInWith(route: 'signin' | 'verify' | 'reset', body: object): Promise<void> {
+  // Sent later, it would end the session that is about to begin.
+  await settleSignOut(http);
   await beginSession(await http.post<Grant>(`/auth/${route}`, body));
 }
 
-/** Signs out here at once. The server is told if it can be reached. */
-export async function closeSession(): Promise<void> {
+/** Signs out here at once and tells the server without waiting for it. Records on the device are left alone. */
+export async function closeSession({ expired = false } = {}): Promise<void> {
   const refreshToken = (await tokenVault.read())?.refreshToken;
-  await forgetSession();
-  await http.post('/auth/signout', { refreshToken }).catch(() => undefined);
+  await forgetSession({ expired });
+  if (tokenVault.usesCookie) await oweSignOut().then(deliverSignOut);
+  // A phone has just erased the only copy of its token, so a failure here leaves nothing usable.
+  else void http.post('/auth/signout', { refreshToken }).catch(() => undefined);
 }
 
 async function remembered(call: Promise<User>): Promise<User> {

@@ -6,12 +6,16 @@ import { needsAttention, Outbox, type Entry } from './outbox';
 import type { Ports } from './ports';
 import { remembered } from './remembered';
 
+const MOST_LISTED = 12;
+
 export type SyncState = {
   /** False once a cycle has ended without an answer from the server. */
   reachable: boolean;
   syncing: boolean;
   /** Writes that will be sent without the user's help. */
   waiting: number;
+  /** The last few of them, newest first. */
+  latestWaiting: Entry[];
   attention: Entry[];
   /** Keys of writes that cannot be opened. */
   unreadable: string[];
@@ -36,6 +40,7 @@ export class Device {
     reachable: true,
     syncing: false,
     waiting: 0,
+    latestWaiting: [],
     attention: [],
     unreadable: [],
     storageFailed: false,
@@ -111,8 +116,10 @@ export class Device {
   count(): void {
     const { entries, unreadable } = this.outbox;
     const attention = entries.filter(needsAttention);
+    const waiting = entries.filter((entry) => !needsAttention(entry));
     this.status.setState((state) => ({
-      waiting: entries.length - attention.length,
+      waiting: waiting.length,
+      latestWaiting: waiting.slice(-MOST_LISTED).reverse(),
       attention: shallow(attention, state.attention) ? state.attention : attention,
       unreadable: shallow(unreadable, state.unreadable) ? state.unreadable : unreadable,
     }));

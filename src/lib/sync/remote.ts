@@ -41,6 +41,7 @@ async function exchange<T>(
   const { data, headers, status } = await device.ports.send(config);
   const epoch: unknown = headers[EPOCH_HEADER];
   if (typeof epoch !== 'string' || !data || !isOurs(data)) throw unreachable(status);
+  if (!device.status.getState().reachable) device.status.setState({ reachable: true });
   await noteClock(device, sentAt, Number(headers[TIME_HEADER]));
   return { data, epoch };
 }

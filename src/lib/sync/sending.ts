@@ -19,7 +19,9 @@ export async function problemOf(device: Device, queued: Queued, refusal: ApiErro
 function claim({ outbox }: Device, listed: Entry): Promise<Entry | undefined> {
   return outbox.locked(async () => {
     const entry = await outbox.reread(listed);
-    if (entry && isDraft(entry.version) && !entry.tried) await outbox.put({ ...entry, tried: true });
+    // Full storage must not stop the sending that would empty it. Unmarked, the worst is a needless conflict.
+    if (entry && isDraft(entry.version) && !entry.tried)
+      await outbox.put({ ...entry, tried: true }).catch(() => undefined);
     return entry;
   });
 }
@@ -63,7 +65,7 @@ async function sendOnce(device: Device, epoch: string): Promise<Pass> {
       if (awaitsParent) pass = 'again';
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      if (await setAside(device, entry, error)) blocked.add(path);
+      if (await setAside(device, entry, error).catch(() => true)) blocked.add(path);
       awaitsParent ||= error.code === 'parent_missing';
     }
   }
