@@ -1,5 +1,5 @@
 import markdownIt, { type Token } from 'markdown-it';
-import { Html } from './html';
+import { Html, html } from './html';
 
 // Only these rules are on, so HTML, entities, links, images, quotes and code all stay as they were typed.
 const parser = markdownIt('zero', { breaks: true, maxNesting: 100 }).enable([
@@ -9,6 +9,13 @@ const parser = markdownIt('zero', { breaks: true, maxNesting: 100 }).enable([
   'newline',
   'escape',
 ]);
+
+// A code such as MOB-104 is never broken at its hyphen, so it can be searched for and copied from the PDF.
+const LONGEST_UNBROKEN = 24;
+parser.renderer.rules.text = (tokens, place) =>
+  html`${(tokens[place]?.content ?? '')
+    .split(/(\s+)/)
+    .map((word) => (word.length <= LONGEST_UNBROKEN && /\w-\w/.test(word) ? html`<span class="whole">${word}</span>` : word))}`.source;
 
 /** Backslashes are ordinary characters here, and a size such as 45*45*10 is not emphasis. */
 const protect = (text: string): string => text.replace(/\\/g, '\\\\').replace(/([\da-z])\*(?=\d)/gi, '$1\\*');

@@ -26,6 +26,7 @@ h2 + h3, h2 + * > h3:first-child { margin-top: 0 }
 .small { font-size: 8.25pt; line-height: 1.45; font-weight: 400; color: ${colors.quiet} }
 .fill { flex: 1; min-width: 0 }
 .end { text-align: right }
+.whole { white-space: nowrap }
 .pill { display: inline-block; padding: 2pt 7pt; border-radius: 8pt; font-size: 8.25pt; line-height: 1.35; font-weight: 600 }
 .letterhead { display: flex; align-items: center; gap: 10pt; padding-bottom: 12pt; border-bottom: 1.5pt solid ${colors.teal} }
 .letterhead .author { font-size: 12.5pt; line-height: 1.3; font-weight: 800 }
@@ -45,6 +46,7 @@ tbody tr:last-child { break-before: avoid; break-after: auto }
 .prose li { margin-bottom: 2pt; padding-left: 2pt }
 .prose li::marker { color: ${colors.teal}; font-weight: 600 }
 @media screen {
+  html { scroll-padding: 25vh 0 }
   body { padding: 40px 46px; background: ${colors.white} }
 }
 @media screen and (min-width: 481px) and (max-width: 700px) { body { zoom: .82; padding: 36px } }

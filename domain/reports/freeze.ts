@@ -27,7 +27,7 @@ import {
 } from './snapshot';
 
 /** One client's live records, gathered by the device or the server. */
-export type ClientFile = {
+export type CaseFile = {
   author: Author;
   client: ClientBody & { id: string };
   measurements: MeasurementBody[];
@@ -39,14 +39,14 @@ export type ClientFile = {
   localDay: (instant: string) => Day;
 };
 
-export const dayAssessed = (one: Assessment, { localDay }: ClientFile): Day =>
+export const dayAssessed = (one: Assessment, { localDay }: CaseFile): Day =>
   one.assessedOn ?? localDay(one.completedAt ?? one.updatedAt);
 
 /** Those that a report for this client can cite, newest first. */
-export const citable = ({ assessments, client }: ClientFile): ClientFile['assessments'] =>
+export const citable = ({ assessments, client }: CaseFile): CaseFile['assessments'] =>
   inOrder(assessments.filter(({ clientId }) => clientId === client.id)).reverse();
 
-function freezeAssessment(cited: Assessment, file: ClientFile): FrozenAssessment {
+function freezeAssessment(cited: Assessment, file: CaseFile): FrozenAssessment {
   const { id, type, version, template, answers, notes } = cited;
   const earlier = historyOf<Assessment>(cited, file.assessments)
     .slice(-1 - REPORT_LIMITS.earlier, -1)
@@ -98,7 +98,7 @@ export const freezeTrials = (trials: Trial[]): FrozenTrial[] =>
 /** The facts of a report as they stand now. Issuing keeps them; a draft's preview takes them afresh. */
 export function takeSnapshot(
   { assessmentIds, productIds }: Pick<ReportBody, 'assessmentIds' | 'productIds'>,
-  file: ClientFile,
+  file: CaseFile,
   products: UnpricedProduct[],
 ): Snapshot {
   const { name, profession, registrationNo } = file.author;

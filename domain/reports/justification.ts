@@ -43,6 +43,23 @@ export const writtenUnder = (justification: string, section: SectionKey): string
     .flatMap((part) => (part.section === section && part.written ? part.written : []))
     .join('\n\n');
 
+export function writtenSections(justification: string): SectionKey[] {
+  const parts = partsOf(justification);
+  return ORDER.filter((key) => parts.some(({ section, written }) => section === key && written));
+}
+
+const EXCERPT_LENGTH = 240;
+
+/** The opening of the recommendation, or else of whatever comes first, on one line and without its marks. */
+export function excerptOf(justification: string): string {
+  const parts = partsOf(justification).filter(({ written }) => written);
+  const { written = '' } = parts.find(({ section }) => section === 'recommendation') ?? parts[0] ?? {};
+  return written
+    .slice(0, EXCERPT_LENGTH)
+    .replace(/^(#+|-) |\B\*+|\*+\B/gm, '')
+    .replace(/\s+/g, ' ');
+}
+
 /** What goes on paper: no prompts, and no outline heading with nothing under it. */
 export const printable = (justification: string): string =>
   partsOf(justification)

@@ -8,15 +8,19 @@ import type { Services } from './services';
 
 let fonts: Fonts | undefined;
 
+export async function printFonts(): Promise<Fonts> {
+  fonts ??= await gatherFonts(async (face) =>
+    dataAddress('font/woff2', await readFile(`assets/fonts/PlusJakartaSans-${face}.woff2`, 'base64')),
+  );
+  return fonts;
+}
+
 export async function renderPaper(
   { pdf, log }: Pick<Services, 'pdf' | 'log'>,
   paper: Paper,
 ): Promise<Buffer> {
-  fonts ??= await gatherFonts(async (face) =>
-    dataAddress('font/woff2', await readFile(`assets/fonts/PlusJakartaSans-${face}.woff2`, 'base64')),
-  );
   try {
-    return await pdf.render(framed(paper, fonts));
+    return await pdf.render(framed(paper, await printFonts()));
   } catch (err) {
     if (err instanceof Refusal) throw err;
     log.error({ err }, 'PDF rendering failed');

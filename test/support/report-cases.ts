@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FIM_ITEMS } from '@domain/assessments/instruments/fim';
+import { settleAssessment } from '@domain/records/assessment';
 
 export const AWKWARD_LINE = 'Whānau in Taupō: sits <2 h & Waterlow ≥20; 18" seat; <review> in May';
 
@@ -123,4 +124,33 @@ export async function putClient(caller, assessments = [], client = CLIENT) {
   for (const assessment of assessments)
     assessmentIds.push((await putNew(caller, 'assessments', { ...assessment, clientId })).id);
   return { clientId, assessmentIds };
+}
+
+/** The same client as a device would hold them, with one finished trial. */
+export function caseFile(assessments) {
+  const client = { ...CLIENT, id: randomUUID() };
+  const stored = (sent) => ({
+    ...settleAssessment({ ...sent, clientId: client.id }, { client, now: new Date('2027-01-07') }).body,
+    id: randomUUID(),
+  });
+  const trial = {
+    kind: 'trial',
+    productName: 'Wren',
+    size: '46 × 43 cm',
+    dealerName: 'Harbour Mobility',
+    trialDate: '2026-12-01',
+    status: 'closed',
+    outcome: 'suitable',
+    reply: 'Yours for $3,999.',
+  };
+  return {
+    author: { name: 'Robin Tester', profession: 'ot', registrationNo: 'OCC0009990002' },
+    client,
+    measurements: [MEASURES],
+    assessments: assessments.map(stored),
+    trials: [trial],
+    wording: {},
+    today: '2027-01-07',
+    localDay: (instant) => instant.slice(0, 10),
+  };
 }

@@ -1,11 +1,11 @@
 import { CATEGORIES } from '../../catalogue/categories';
-import { VERDICTS } from '../../catalogue/fit';
+import { VERDICT_TONES, VERDICTS } from '../../catalogue/fit';
 import { formatDay } from '../../dates';
 import { html, type Content, type Html } from '../../documents/html';
 import { dataTable, dotted, factTable, pill } from '../../documents/parts';
 import { trialStanding } from '../../trials/terms';
 import type { FrozenProduct, FrozenTrial } from '../snapshot';
-import { VERDICT_TONES, verdictMark } from './figures';
+import { verdictMark } from './figures';
 
 export const fitPill = ({ verdict }: FrozenProduct): Html => pill(VERDICTS[verdict], VERDICT_TONES[verdict]);
 

@@ -1,6 +1,6 @@
 import type { BandScaleShape } from '../../assessments/scale';
-import { colors, tones, type Tone } from '../../brand';
-import type { Verdict } from '../../catalogue/fit';
+import { colors, tones } from '../../brand';
+import { VERDICT_TONES, type Verdict } from '../../catalogue/fit';
 import { trendShape, type Trend } from '../../charts/trend';
 import { formatShortDay, type Day } from '../../dates';
 import { html, type Html } from '../../documents/html';
@@ -68,13 +68,6 @@ export const pips = (points: number, of: number): Html =>
   html`<span class="pips"
     >${Array.from({ length: of }, (_, place) => html`<i class="${place < points ? 'on' : ''}"></i>`)}</span
   >`;
-
-export const VERDICT_TONES: Record<Verdict, Tone> = {
-  fits: 'good',
-  unchecked: 'neutral',
-  check: 'caution',
-  excluded: 'severe',
-};
 
 const VERDICT_STROKES: Record<Verdict, string> = {
   fits: 'M4.2 7.2l2 2 3.7-4',

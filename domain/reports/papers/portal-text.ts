@@ -2,7 +2,7 @@ import { assessmentDay, summarise } from '../../assessments/summary';
 import { MEASURES } from '../../clients/measures';
 import { formatDay } from '../../dates';
 import { markupPlain } from '../../documents/markup';
-import { writtenUnder } from '../justification';
+import { printable, writtenUnder } from '../justification';
 import type { SectionKey } from '../outlines';
 import { resultsOf, type Result } from '../rescore';
 import type { Snapshot } from '../snapshot';
@@ -41,8 +41,9 @@ const FACTS: Partial<Record<SectionKey, (snapshot: Snapshot) => string[]>> = {
     ]),
 };
 
-/** One section as plain text for a funder's portal: the record's facts, then what the clinician wrote. */
-export const portalText = (section: SectionKey, justification: string, snapshot: Snapshot): string =>
-  [FACTS[section]?.(snapshot).filter(Boolean).join('\n'), markupPlain(writtenUnder(justification, section))]
-    .filter(Boolean)
-    .join('\n\n');
+/** Plain text for a funder's portal: a section's facts and what was written under it, or the whole justification. */
+export function portalText(justification: string, snapshot: Snapshot, section?: SectionKey): string {
+  if (!section) return markupPlain(printable(justification));
+  const facts = FACTS[section]?.(snapshot).filter(Boolean).join('\n');
+  return [facts, markupPlain(writtenUnder(justification, section))].filter(Boolean).join('\n\n');
+}

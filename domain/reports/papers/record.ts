@@ -9,7 +9,7 @@ import type { Paper } from '../../documents/paper';
 import { dataTable, dotted, letterhead, pill, typed } from '../../documents/parts';
 import type { ReportBody } from '../../records/report';
 import { keysOf } from '../../terms';
-import { dayAssessed, freezeTrials, type ClientFile } from '../freeze';
+import { dayAssessed, freezeTrials, type CaseFile } from '../freeze';
 import { printable } from '../justification';
 import { reportTitle } from '../naming';
 import { resultsOf, type Result } from '../rescore';
@@ -19,7 +19,7 @@ import { resultTable } from './report';
 import { resultBlock } from './result';
 import { REPORT_STYLES } from './styles';
 
-function measurementHistory({ measurements, localDay }: ClientFile): Content {
+function measurementHistory({ measurements, localDay }: CaseFile): Content {
   const measures = keysOf(MEASURES);
   const rows = [...measurements]
     .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt))
@@ -59,7 +59,7 @@ function reportBlock(report: ReportBody, place: number): Html {
 }
 
 /** Everything held about one client, drafts included, newest first. */
-export function recordPaper(file: ClientFile, reports: (ReportBody & { updatedAt: string })[]): Paper {
+export function recordPaper(file: CaseFile, reports: (ReportBody & { updatedAt: string })[]): Paper {
   const { author, client, today, wording } = file;
   const assessments = file.assessments
     .map((one): Assessment => ({ ...one, assessedOn: dayAssessed(one, file) }))

@@ -20,10 +20,12 @@ export type Pictures = Record<string, string | undefined>;
 
 /** A picture that cannot be had is left out, and never costs the report. */
 export async function gatherPictures(
-  addresses: string[],
+  products: Pick<FrozenProduct, 'picture'>[],
   load: (address: string) => Promise<string | undefined>,
 ): Promise<Pictures> {
-  const entries = addresses.map(async (address) => [address, await load(address).catch(() => undefined)]);
+  const entries = products
+    .flatMap(({ picture }) => picture ?? [])
+    .map(async (address) => [address, await load(address).catch(() => undefined)]);
   return Object.fromEntries(await Promise.all(entries));
 }
 

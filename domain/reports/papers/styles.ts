@@ -40,7 +40,7 @@ article + article { margin-top: 20pt }
 .pips { margin-right: 8pt; white-space: nowrap }
 .pips i { display: inline-block; width: 8pt; height: 4pt; margin: 0 0 1pt 1.5pt; border-radius: 2pt; background: ${RULE} }
 .pips .on { background: ${colors.teal} }
-.footnote { margin-top: 6pt; font-size: 7.5pt; break-before: avoid; break-inside: avoid }
+.footnote { margin-top: 6pt; font-size: 7.5pt; break-before: avoid }
 
 .product img { width: 140pt; height: 112pt; object-fit: contain; border-radius: 5pt; background: ${colors.tealMist} }
 .specifications { align-items: flex-start; gap: 0 22pt }
@@ -50,7 +50,6 @@ article + article { margin-top: 20pt }
 .findings li { display: flex; gap: 6pt; margin-top: 2.5pt }
 .findings svg { margin-top: 2pt }
 
-.declaration { break-before: avoid }
 .declaration .prose { font-size: 9pt; max-width: none }
 .signing { display: flex; gap: 28pt; margin-top: 38pt }
 .signing > div { width: 28%; padding-top: 4pt; border-top: .75pt solid ${colors.ink} }

@@ -1,3 +1,4 @@
 import type { Feature } from '@server/lib/feature';
+import { reportRoutes } from './reports.routes';
 
-export const reportsFeature: Feature = {};
+export const reportsFeature: Feature = { routes: [reportRoutes] };

@@ -26,6 +26,7 @@ export type MarkupEditor = { apply(edit: Edit): void };
 
 type Props<V extends FieldValues> = FieldProps<V> & {
   placeholder?: string;
+  readOnly?: boolean;
   /** The text scrolls inside this height, so the toolbar stays in reach. */
   height?: number;
   editorRef?: Ref<MarkupEditor>;
@@ -36,6 +37,7 @@ export function MarkupField<V extends FieldValues>({
   control,
   name,
   placeholder,
+  readOnly,
   height = 260,
   editorRef,
   ...labels
@@ -80,6 +82,7 @@ export function MarkupField<V extends FieldValues>({
         multiline
         aria-label={labels.label}
         placeholder={placeholder}
+        readOnly={readOnly}
         invalid={Boolean(error)}
         value={text}
         onChangeText={onChange}

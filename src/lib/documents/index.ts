@@ -1,29 +1,46 @@
 import { onlineManager } from '@tanstack/react-query';
+import type { AxiosRequestConfig } from 'axios';
 import { Platform } from 'react-native';
-import { isUnreachable } from '../api-error';
+import type { Paper } from '@domain/documents/paper';
+import { i18n } from '@/i18n';
+import { isUnreachable, ReadableError } from '../api-error';
 import { http } from '../http';
 import { loadTypesetter } from './load-typesetter';
-import { shareFile } from './share';
+import { shareFile, shareStored } from './share';
 import type { PdfSource } from './types';
 
 export { shareFile };
 
-/** Asks the server for a PDF. Phones make their own, so they get nothing, as does a browser that is offline. */
-export async function pdfFromServer(
-  request: Parameters<typeof http.request>[0],
-): Promise<Uint8Array | undefined> {
-  if (Platform.OS !== 'web' || !onlineManager.isOnline()) return undefined;
+export const PDF_TYPE = 'application/pdf';
+
+/** Phones make their own PDFs, and a browser that is offline can only print. */
+export const serverMakesPdfs = (): boolean => Platform.OS === 'web' && onlineManager.isOnline();
+
+export const fetchPdf = async (request: AxiosRequestConfig): Promise<Uint8Array> =>
+  new Uint8Array(await http.request<ArrayBuffer>({ ...request, responseType: 'arraybuffer' }));
+
+/** Gives the PDF on a phone. A browser opens its print dialog and gives nothing. */
+export async function printOnDevice(paper: Paper): Promise<Uint8Array | undefined> {
   try {
-    return new Uint8Array(await http.request<ArrayBuffer>({ ...request, responseType: 'arraybuffer' }));
-  } catch (error) {
-    if (isUnreachable(error)) return undefined;
-    throw error;
+    return await (await loadTypesetter()).printPaper(paper);
+  } catch (cause) {
+    throw new ReadableError(i18n.t('reports:export.notMade'), { cause });
   }
 }
 
-/** Makes a PDF and hands it to the user. A browser that is offline opens its print dialog instead. */
-export async function sharePdf({ path, paper, ...file }: PdfSource): Promise<void> {
-  const content =
-    (await pdfFromServer({ url: path })) ?? (await (await loadTypesetter()).printPaper(await paper()));
-  if (content) await shareFile({ ...file, type: 'application/pdf', content });
+async function makePdf({ path, paper, unsent }: PdfSource): Promise<Uint8Array | undefined> {
+  try {
+    if (serverMakesPdfs() && !unsent) return await fetchPdf({ url: path });
+  } catch (error) {
+    if (!isUnreachable(error)) throw error;
+  }
+  return printOnDevice(await paper());
+}
+
+/** Makes a PDF and hands it to the user. */
+export async function sharePdf(source: PdfSource): Promise<void> {
+  const file = { name: source.name, about: source.about, type: PDF_TYPE };
+  if (source.final && (await shareStored(file))) return;
+  const content = await makePdf(source);
+  if (content) await shareFile({ ...file, content });
 }

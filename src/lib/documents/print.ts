@@ -22,6 +22,5 @@ async function printOnce(paper: Paper): Promise<Uint8Array> {
   }
 }
 
-/** Gives the PDF on a phone. A browser can only open its print dialog, and gives nothing. */
 export const printPaper = (paper: Paper): Promise<Uint8Array | undefined> =>
   printWithFooters(paper, printOnce);

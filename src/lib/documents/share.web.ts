@@ -11,6 +11,8 @@ function download(file: File): void {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_STARTS_WITHIN_MS);
 }
 
+export const shareStored = async (): Promise<boolean> => false;
+
 export async function shareFile({ name, type, content }: OutgoingFile): Promise<void> {
   const file = new File([content as BlobPart], name, { type });
   // A desktop's share menu has no way to save the file, which is what people there want.

@@ -1,19 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { OutgoingFile } from './types';
+import type { FilePlace, OutgoingFile } from './types';
 
 // Looked up each time, because iOS moves an app's folders when it is updated.
 const shelf = (): Directory => new Directory(Paths.document, 'documents');
 
-type Place = Pick<OutgoingFile, 'name' | 'about'>;
-
-export const documentFile = ({ name, about = ['other'] }: Place): File =>
+export const documentFile = ({ name, about = ['other'] }: FilePlace): File =>
   new File(shelf(), about.join('_'), name);
 
-export function storeDocument(outgoing: OutgoingFile): File {
+export function storeDocument(outgoing: OutgoingFile): void {
   const file = documentFile(outgoing);
   file.create({ intermediates: true, overwrite: true });
   file.write(outgoing.content);
-  return file;
 }
 
 /** Erases the files made from one record, or all of them. */

@@ -9,9 +9,15 @@ export type OutgoingFile = {
   about?: string[];
 };
 
-export type PdfSource = Pick<OutgoingFile, 'name' | 'about'> & {
+export type FilePlace = Pick<OutgoingFile, 'name' | 'about'>;
+
+export type PdfSource = FilePlace & {
   /** The API route that renders it for the web app. */
   path: string;
   /** The same document, for phones and for printing from a browser that is offline. */
   paper: () => Paper | Promise<Paper>;
+  /** It never changes, so a copy that a phone has stored is shared as it is. */
+  final?: boolean;
+  /** The server lacks some of what it is made from, so even a browser that is online prints it. */
+  unsent?: boolean;
 };

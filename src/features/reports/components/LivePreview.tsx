@@ -1,0 +1,16 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import type { ReportBody } from '@domain/records/report';
+import type { Snapshot } from '@domain/reports/snapshot';
+import type { Report } from '../report-list.vm';
+import { ReportPreview } from './ReportPreview';
+
+type Props = { report: Report; control: Control<ReportBody>; snapshot: Snapshot };
+
+/** Follows the typing without ever holding it up. */
+export function LivePreview({ report, control, snapshot }: Props): ReactNode {
+  const [title, outline, justification] = useDeferredValue(
+    useWatch({ control, name: ['title', 'outline', 'justification'] }),
+  );
+  return <ReportPreview report={{ ...report, title, outline, justification }} snapshot={snapshot} />;
+}
