@@ -30,7 +30,7 @@ export default function Catalogue(screen: ScreenProps<'Catalogue'>): ReactNode {
       )}
       <HeaderAction
         icon="account-search-outline"
-        label={t('match.choose')}
+        label={t(isFinding ? 'match.another' : 'match.choose')}
         onPress={() => setChoosing(true)}
       />
     </>

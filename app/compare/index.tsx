@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
+import { Page, PageBody } from '@/components/Page';
 import { EmptyView } from '@/components/state/EmptyView';
 import { Loaded } from '@/components/state/Loaded';
 import { listedProducts, MOST_COMPARED, toggled, writeList } from '@/features/catalogue/address';
@@ -22,12 +22,11 @@ export default function Compare({ route, navigation }: ScreenProps<'Compare'>): 
   const add = { icon: 'plus', label: t('add'), onPress: () => setAdding(true) } as const;
 
   return (
-    <Page
-      back
+    <Page back scroll={false}
       title={t('title')}
       actions={ids.length > 0 && ids.length < MOST_COMPARED && <HeaderAction {...add} />}
     >
-      <Loaded query={catalogue}>
+      <PageBody><Loaded query={catalogue}>
         {() =>
           products.length === 0 ? (
             <EmptyView icon="compare-horizontal" title={t('emptyTitle')} body={t('emptyBody')} action={add} />
@@ -40,7 +39,7 @@ export default function Compare({ route, navigation }: ScreenProps<'Compare'>): 
             />
           )
         }
-      </Loaded>
+      </Loaded></PageBody>
       {adding && (
         <ProductPicker exclude={ids} onChoose={({ id }) => toggle(id)} onClose={() => setAdding(false)} />
       )}

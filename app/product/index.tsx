@@ -6,7 +6,6 @@ import { Page } from '@/components/Page';
 import { Row } from '@/components/Stack';
 import { Awaiting } from '@/components/state/Loaded';
 import { useProduct } from '@/features/catalogue/catalogue.api';
-import { FitCard } from '@/features/catalogue/components/FitCard';
 import { HeaderAction } from '@/features/catalogue/components/HeaderAction';
 import { ProductDetail } from '@/features/catalogue/components/ProductDetail';
 import { useMatch } from '@/features/catalogue/match.vm';
@@ -64,13 +63,7 @@ export default function Product({ route, navigation }: ScreenProps<'Product'>): 
       <ProductDetail
         product={product}
         actions={!isPhone && actions}
-        fit={
-          <FitCard
-            product={product}
-            match={match}
-            onChoose={(clientId) => navigation.setParams({ clientId })}
-          />
-        }
+        match={match} onChooseClient={(clientId) => navigation.setParams({ clientId })}
       />
     </Page>
   );

@@ -1,5 +1,5 @@
 import { NEEDS_TAGS, type NeedsTag } from '../terms';
-import { compareNames, fold, matcher } from '../text';
+import { compareNames, fold, searchWords } from '../text';
 import { CATEGORIES, type Category } from './categories';
 import { fitOf, GRAVITY, weightFinding, type Fit, type FitCriteria } from './fit';
 import { priceIn, type Currency } from './money';
@@ -24,6 +24,9 @@ export type Listing = { product: Product; fit?: Fit };
 
 type Indexed = { product: Product; words: string };
 
+// Search matches the starts of words, or "air" would find every chair and "heel" every wheel. These count as starts.
+const COMPOUND_ENDING = /\B(chair|rest)/g;
+
 /** Does once, when the catalogue arrives, the work that every keystroke would otherwise repeat. */
 export const indexProducts = (products: Product[]): Indexed[] =>
   [...products]
@@ -33,7 +36,7 @@ export const indexProducts = (products: Product[]): Indexed[] =>
       const code = sku ?? '';
       const needs = needsTags.map((tag) => NEEDS_TAGS[tag]);
       const text = [name, code, code.replace(/\W/g, ''), CATEGORIES[category], summary, ...needs];
-      return { product, words: fold(text.join(' ')) };
+      return { product, words: ` ${fold(text.join(' ')).replace(COMPOUND_ENDING, '$& $&')}` };
     });
 
 const carries = (product: Product, kg: number): boolean =>
@@ -47,12 +50,13 @@ const comesInWidth = (product: Product, cm: number): boolean =>
 /** In order of name. A product that lacks a figure never passes the filter on that figure. */
 export function filterProducts(index: Indexed[], filters: Filters): Product[] {
   const { query = '', category, userKg, seatWidthCm, needsTags = [] } = filters;
-  const matches = matcher(query);
+  // A plural finds the singular too.
+ const starts = searchWords(query).map((word) => ` ${word.replace(/(...)e?s$/, '$1')}`);
   return index
     .filter(
       ({ product, words }) =>
         (!category || product.category === category) &&
-        matches(words) &&
+        starts.every((start) => words.includes(start)) &&
         (needsTags.length === 0 || needsTags.some((tag) => product.needsTags.includes(tag))) &&
         (seatWidthCm == null || comesInWidth(product, seatWidthCm)) &&
         (userKg == null || carries(product, userKg)),

@@ -124,8 +124,9 @@ function bestSeat(sizes: SeatSize[], person: FitCriteria): SeatFit | undefined {
     )[0];
 }
 
-/** Seating has a seat unless it is only a support, such as a backrest or a headrest. */
+/** Mobility and seating count as sat in unless their tags say otherwise: a walking aid, or a backrest or headrest. */
 const isSatIn = ({ category, needsTags }: UnpricedProduct): boolean =>
+  (category === 'mobility' && !needsTags.includes('walking_support')) ||
   (category === 'seating' && needsTags.join() !== 'postural_support') ||
   needsTags.some((tag) => SEATED_NEEDS.includes(tag));
 

@@ -6,6 +6,8 @@ export type Specification = [label: string, value: string];
 const withUnit = (figure: number | null | undefined, unit: string): string =>
   figure == null ? '' : `${figure} ${unit}`;
 
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 /** The figures that fit is judged on, then the supplier's own rows in their order. */
 export function specificationsOf(
   product: Omit<UnpricedProduct, 'id' | 'imageUrls' | 'docUrls'>,
@@ -15,7 +17,7 @@ export function specificationsOf(
     'Minimum user weight': withUnit(product.minUserKg, 'kg'),
     'Seat width': withUnit(product.seatWidthCm, 'cm'),
     'Seat depth': withUnit(product.seatDepthCm, 'cm'),
-    'Other sizes, width × depth': smallestFirst(product.seatSizes).map(sizeLabel).join(', '),
+    'Other sizes, width × depth': smallestFirst(product.seatSizes).map(sizeLabel).map(unbroken).join(', '),
   }).filter(([, value]) => value);
   const stated = new Set(figures.map(([label]) => label));
   return [...figures, ...Object.entries(product.specs).filter(([label]) => !stated.has(label))];

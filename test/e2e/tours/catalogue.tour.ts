@@ -27,7 +27,7 @@ tour('catalogue', async ({ page, look }) => {
   await button(page, 'Compare').click();
   await expect(page.getByRole('table')).toBeVisible();
   await look('compare');
-  await page.getByRole('link', { name: 'Cirrus' }).click();
+  await card(page, /^Cirrus/).click();
   await expect(page.getByRole('heading', { name: 'Specifications' })).toBeVisible();
   await look('product');
 });

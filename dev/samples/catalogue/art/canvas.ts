@@ -9,11 +9,12 @@ export const rgb = (hex: string): Rgb => [1, 3, 5].map((at) => parseInt(hex.slic
 export const blend = (a: Rgb, b: Rgb, share: number): Rgb =>
   a.map((part, at) => part + (b[at]! - part) * share) as Rgb;
 
-const packed = ([red, green, blue]: Rgb): number => red | (green << 8) | (blue << 16);
+const packed = ([red, green, blue]: Rgb, opacity = 1): number => red | (green << 8) | (blue << 16) | ((255 * opacity) << 24);
 
 /** From above, to the left and in front. The canvas's y runs down. */
 const LIGHT: Point = [-0.3, -0.72, 0.62];
 const LEVELS = 128;
+const LINE_WIDTH = 3;
 
 const ease = (from: number, to: number, value: number): number =>
   Math.min(1, Math.max(0, (value - from) / (to - from)));
@@ -40,8 +41,8 @@ export class Canvas {
     this.nearness = new Float32Array(side * side);
   }
 
-  clear(color: Rgb): void {
-    this.pixels.fill(packed(color));
+  clear(): void {
+ this.pixels.fill(0);
     this.flatten();
   }
 
@@ -97,30 +98,17 @@ export class Canvas {
     }
   }
 
-  /** Three bytes a pixel, with a line behind every edge so that parts of one colour stay apart. */
-  outlined([red, green, blue]: Rgb, strength: number): Buffer {
-    const { side, pixels, nearness } = this;
-    const bytes = Buffer.allocUnsafe(pixels.length * 3);
-    const [reach, rows, step] = [3, 3 * side, side / 90];
-    for (let at = 0, to = 0; at < pixels.length; at++, to += 3) {
-      const pixel = pixels[at]!;
-      bytes[to] = pixel;
-      bytes[to + 1] = pixel >> 8;
-      bytes[to + 2] = pixel >> 16;
-      if (at < rows || at >= pixels.length - rows) continue;
-      const limit = nearness[at]! + step;
-      if (
-        nearness[at - reach]! > limit ||
-        nearness[at + reach]! > limit ||
-        nearness[at - rows]! > limit ||
-        nearness[at + rows]! > limit
-      ) {
-        bytes[to]! += (red - bytes[to]!) * strength;
-        bytes[to + 1]! += (green - bytes[to + 1]!) * strength;
-        bytes[to + 2]! += (blue - bytes[to + 2]!) * strength;
-      }
-    }
-    return bytes;
+  /** RGBA, with a line behind every edge so that parts of one colour stay apart. */
+  outlined(ink: Rgb, strength: number): Buffer {
+    const { side, nearness } = this;
+    const neighbours = [-LINE_WIDTH, LINE_WIDTH, -LINE_WIDTH * side, LINE_WIDTH * side];
+    const pixels = this.pixels.map((pixel, at) => {
+      const step = nearness[at]! + side / 90;
+      if (!neighbours.some((offset) => nearness[at + offset]! > step)) return pixel;
+      if (pixel === 0) return packed(ink, strength);
+      return packed(blend([pixel & 255, (pixel >> 8) & 255, (pixel >> 16) & 255], ink, strength));
+    });
+    return Buffer.from(pixels.buffer);
   }
 }
 

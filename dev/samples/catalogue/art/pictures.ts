@@ -39,9 +39,9 @@ function lensFor(shape: Shape, [round, above]: Viewpoint, across = MARGIN.across
 }
 
 const reduced = (bytes: Buffer): Sharp =>
-  sharp(bytes, { raw: { width: canvas.side, height: canvas.side, channels: 3 } })
+  sharp(bytes, { raw: { width: canvas.side, height: canvas.side, channels: 4 } })
     .resize(SIDE, SIDE, { kernel: 'lanczos2' })
-    .webp({ quality: 78, effort: 6, smartSubsample: true });
+    .webp({ quality: 78, alphaQuality: 70, effort: 5, smartSubsample: true });
 
 function shadowOf(shape: Shape): Shape {
   const { least, size } = boundsOf(shape, 8);
@@ -59,7 +59,7 @@ function shadowOf(shape: Shape): Shape {
 export function illustration(shape: Shape, viewpoint: Viewpoint): Promise<Buffer> {
   const shadow = shadowOf(shape);
   const lens = lensFor([shape, shadow], viewpoint);
-  canvas.clear(rgb(colors.tealMist));
+  canvas.clear();
   for (const patch of patchesOf(warp(shadow, lens))) canvas.draw(patch, SHADOW, { flat: true });
   canvas.flatten();
   for (const patch of patchesOf(warp(shape, lens))) canvas.draw(patch, rgb(patch.color));
@@ -108,7 +108,7 @@ export async function dimensionDrawing(shape: Shape, viewpoint: Viewpoint): Prom
     viewpoint,
     0.1,
   );
-  canvas.clear(rgb(colors.tealMist));
+  canvas.clear();
   for (const patch of patchesOf(warp(shape, lens))) {
     const darkness = 1 - rgb(patch.color)[1] / 255;
     canvas.draw(patch, blend(rgb(colors.white), rgb('#b4e0d8'), darkness ** 2), { flat: true });
@@ -132,6 +132,6 @@ export async function dimensionDrawing(shape: Shape, viewpoint: Viewpoint): Prom
   const labels = await Promise.all(drawn.map(({ label }) => label));
   return picture
     .composite([{ input: Buffer.from(lines) }, ...labels])
-    .removeAlpha()
+    
     .toBuffer();
 }

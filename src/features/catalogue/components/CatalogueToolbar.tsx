@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CATEGORIES } from '@domain/catalogue/categories';
 import { Button } from '@/components/Button';
 import { optionsOf } from '@/components/options';
@@ -7,10 +8,13 @@ import { SearchField } from '@/components/SearchField';
 import { Column, Row } from '@/components/Stack';
 import { Tabs } from '@/components/Tabs';
 import { useSize } from '@/lib/layout';
+import { space } from '@/styles';
 import type { CatalogueModel } from '../catalogue.vm';
 import { FIT_MEASURES } from '../match.vm';
 import { CriteriaSheet } from './CriteriaSheet';
 import { FilterSheet } from './FilterSheet';
+
+const ONE_ROW_FROM = 1280;
 
 function filtersInUse({ match, filters }: CatalogueModel): number {
   const figures = match
@@ -22,12 +26,20 @@ function filtersInUse({ match, filters }: CatalogueModel): number {
 export function CatalogueToolbar({ model }: { model: CatalogueModel }): ReactNode {
   const { t } = useTranslation(['catalogue', 'common']);
   const isPhone = useSize() === 'phone';
+  const isRoomy = useWindowDimensions().width >= ONE_ROW_FROM;
   const [filtering, setFiltering] = useState(false);
   const count = filtersInUse(model);
   const close = (): void => setFiltering(false);
+  const tabs = (<Tabs
+        label={t('categories')}
+        options={[{ value: '', label: t('all') }, ...optionsOf(CATEGORIES)]}
+        value={model.category ?? ''}
+        onChange={(category) => model.set({ category: category || undefined })}
+      />);
   return (
     <>
       <Row gap="sm" align="stretch">
+{isRoomy && <Column justify="center" style={styles.tabs}>{tabs}</Column>}
         <Column fill>
           <SearchField
             label={t('search')}
@@ -45,12 +57,7 @@ export function CatalogueToolbar({ model }: { model: CatalogueModel }): ReactNod
           onPress={() => setFiltering(true)}
         />
       </Row>
-      <Tabs
-        label={t('categories')}
-        options={[{ value: '', label: t('all') }, ...optionsOf(CATEGORIES)]}
-        value={model.category ?? ''}
-        onChange={(category) => model.set({ category: category || undefined })}
-      />
+      {!isRoomy && tabs}
       {filtering &&
         (model.match ? (
           <CriteriaSheet match={model.match} onClose={close} />
@@ -60,3 +67,5 @@ export function CatalogueToolbar({ model }: { model: CatalogueModel }): ReactNod
     </>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { marginRight: space.xl } });

@@ -5,23 +5,21 @@ import { fitOf } from '@domain/catalogue/fit';
 import type { Product } from '@domain/catalogue/product';
 import { compareSpecifications } from '@domain/catalogue/specifications';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useSize } from '@/lib/layout';
-import { colors, radius, space } from '@/styles';
+import { colors, space } from '@/styles';
 import type { Match } from '../match.vm';
+import { ComparisonHeads, LABEL_WIDTH } from './ComparisonHeads';
 import { Findings, VerdictPill } from './Findings';
 import { isWithheld, Price } from './Price';
-import { ProductImage } from './ProductImage';
 
 /** On a phone the label takes a line of its own, which leaves the width to the products. */
 function Line({ label, cells }: { label: string; cells: ReactNode[] }): ReactNode {
   const isPhone = useSize() === 'phone';
   return (
-    <Row role="row" wrap={isPhone} align="flex-start" gap="none" style={[styles.columns, styles.line]}>
+    <Row role="row" wrap={isPhone} align="flex-start" style={styles.line}>
       <View role="rowheader" style={isPhone ? styles.labelAbove : styles.labelBeside}>
         <Text variant={isPhone ? 'caption' : 'body'} quiet>
           {label}
@@ -62,7 +60,7 @@ type Props = {
   onRemove: (id: string) => void;
 };
 
-export function Comparison({ products, match, onOpen, onRemove }: Props): ReactNode {
+export function Comparison({ products, match, ...actions }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
   const isPhone = useSize() === 'phone';
   const [onlyDifferences, setOnlyDifferences] = useState(false);
@@ -73,42 +71,10 @@ export function Comparison({ products, match, onOpen, onRemove }: Props): ReactN
   const variant = isPhone ? 'caption' : 'body';
   const priced = products.every(isWithheld) ? products.slice(0, 1) : products;
   return (
-    <Card gap="xs">
-      {several && (
-        <SwitchRow
-          label={t('compare.onlyDifferences')}
-          value={onlyDifferences}
-          onChange={setOnlyDifferences}
-        />
-      )}
-      <View role="table" aria-label={t('compare.title')}>
-        <Row role="row" align="flex-start" gap="none" style={[styles.columns, styles.heads]}>
-          {!isPhone && (
-            <View role="columnheader" style={[styles.labelBeside, styles.corner]}>
-              <Text quiet>{t('product.title')}</Text>
-            </View>
-          )}
-          {products.map((product) => (
-            <Column key={product.id} role="columnheader" fill>
-              <View style={styles.head}>
-                <Touchable role="link" onPress={() => onOpen(product.id)} style={styles.opener}>
-                  <ProductImage product={product} />
-                  <Text variant={isPhone ? 'caption' : 'item'} strong color={colors.teal}>
-                    {product.name}
-                  </Text>
-                </Touchable>
-                <View style={[styles.remove, isPhone && styles.tucked]}>
-                  <IconButton
-                    icon="close-circle"
-                    color={colors.outline}
-                    label={t('compare.remove', { name: product.name })}
-                    onPress={() => onRemove(product.id)}
-                  />
-                </View>
-              </View>
-            </Column>
-          ))}
-        </Row>
+    <Card gap="xs" style={[styles.shrink, styles.card]}>
+      <View role="table" aria-label={t('compare.title')} style={styles.shrink}>
+        <ComparisonHeads products={products} {...actions} />
+        <ScrollView role="rowgroup" tabIndex={0}>
         <Line
           label={t('compare.price')}
           cells={priced.map((product) => (
@@ -134,20 +100,18 @@ export function Comparison({ products, match, onOpen, onRemove }: Props): ReactN
             ))}
           />
         ))}
-      </View>
-    </Card>
+</ScrollView></View>
+{several && (<View style={styles.foot}><SwitchRow label={t('compare.onlyDifferences')} value={onlyDifferences} onChange={setOnlyDifferences} /></View>)}
+</Card>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { columnGap: space.md, rowGap: space.xs },
-  heads: { paddingTop: space.xs, paddingBottom: space.md },
+  card: { paddingBottom: space.xs },
+  // Only the rows scroll, so every figure stays under its product's name.
+  shrink: { flexShrink: 1 },
   line: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
-  labelAbove: { width: '100%' },
-  labelBeside: { width: '19%' },
-  corner: { alignSelf: 'flex-end' },
-  head: { maxWidth: 300 },
-  opener: { gap: space.sm, borderRadius: radius.field },
-  remove: { position: 'absolute', top: 0, right: 0 },
-  tucked: { top: -14, right: -14 },
+  labelAbove: { width: '100%', marginBottom: -space.sm },
+  labelBeside: { width: LABEL_WIDTH },
+  foot: { borderTopWidth: 1, borderTopColor: colors.edge },
 });

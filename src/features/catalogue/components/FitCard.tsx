@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fitOf, sizeVerdicts } from '@domain/catalogue/fit';
+import { fitOf, sizeVerdicts, VERDICT_TONES, VERDICTS } from '@domain/catalogue/fit';
 import type { Product } from '@domain/catalogue/product';
 import { sizeLabel } from '@domain/catalogue/sizes';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Summary } from '@/components/ListRow';
+import { Pill } from '@/components/Pill';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { ClientPicker } from '@/features/clients/components/ClientPicker';
@@ -18,17 +19,18 @@ function Sizes({ product, match }: { product: Product; match: Match }): ReactNod
   const { t } = useTranslation('catalogue');
   const sizes = sizeVerdicts(product, match.criteria);
   if (sizes.length < 2) return null;
+ const possible = sizes.filter(({ verdict }) => verdict !== 'excluded');
   return (
     <Column gap="xs">
       <Text variant="caption" strong quiet>
         {t('fit.sizes')}
       </Text>
-      {sizes.map(({ size, verdict }, place) => (
-        <Row key={place} justify="space-between">
-          <Text>{sizeLabel(size)}</Text>
-          <VerdictPill verdict={verdict} />
-        </Row>
-      ))}
+      <Row wrap gap="sm">
+        {possible.map(({ size, verdict }, place) => (
+          <Pill key={place} tone={VERDICT_TONES[verdict]} label={t('fit.size', { size: sizeLabel(size), verdict: VERDICTS[verdict].toLowerCase() })} />
+        ))}
+        {possible.length < sizes.length && <Pill label={t('fit.sizesOut', { count: sizes.length - possible.length })} />}
+      </Row>
     </Column>
   );
 }

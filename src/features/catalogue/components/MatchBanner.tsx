@@ -22,7 +22,7 @@ export function MatchBanner({ match, onStop }: { match: Match; onStop: () => voi
   const [changing, setChanging] = useState(false);
   const { needsTags } = match.criteria;
 
-  const chip = (label: string, icon: IconName): ReactNode => (
+  const chip = (label: string, icon?: IconName): ReactNode => (
     <Chip
       key={label}
       icon={icon}
@@ -36,10 +36,10 @@ export function MatchBanner({ match, onStop }: { match: Match; onStop: () => voi
       {FIT_MEASURES.map((measure) => {
         const text = measureText(match, measure, today);
         return text
-          ? chip(text, 'pencil-outline')
+          ? chip(text)
           : chip(t('notMeasured', { label: MEASURES[measure].label.toLowerCase() }), 'plus');
       })}
-      {needsTags.map((tag) => chip(NEEDS_TAGS[tag], 'bullseye-arrow'))}
+      {needsTags.map((tag) => chip(NEEDS_TAGS[tag]))}
       {needsTags.length === 0 && chip(t('addNeeds'), 'plus')}
     </Row>
   );

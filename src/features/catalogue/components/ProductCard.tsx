@@ -33,9 +33,7 @@ function Words({ product, fit }: Listing): ReactNode {
   ].filter(Boolean);
   return (
     <Column style={styles.words}>
-      <Text variant="caption" quiet>
-        {CATEGORIES[product.category]}
-      </Text>
+      <Row wrap gap="xs" justify="space-between"><Text variant="caption" quiet>{CATEGORIES[product.category]}</Text>{fit && <VerdictPill verdict={fit.verdict} />}</Row>
       <Text variant="item" numberOfLines={3}>
         {product.name}
       </Text>
@@ -71,7 +69,7 @@ export function ProductCard({ product, fit, upright, ticked, onPress }: Props): 
       {upright ? (
         <>
           {picture}
-          <Column gap="sm" justify="space-between" style={[styles.inset, !fit && styles.grow]}>
+          <Column gap="sm" justify="space-between" style={[styles.inset, styles.grow]}>
             {words}
           </Column>
         </>
@@ -84,10 +82,7 @@ export function ProductCard({ product, fit, upright, ticked, onPress }: Props): 
         </Row>
       )}
       {fit && (
-        <Column gap="sm" style={[styles.inset, styles.fit]}>
-          <VerdictPill verdict={fit.verdict} />
-          <Findings fit={fit} />
-        </Column>
+        <View style={[styles.inset, styles.fit]}><Findings fit={fit} /></View>
       )}
     </>
   );

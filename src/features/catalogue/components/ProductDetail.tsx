@@ -12,17 +12,19 @@ import { Pill } from '@/components/Pill';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useSize } from '@/lib/layout';
+import type { Match } from '../match.vm';
 import { Documents } from './Documents';
+import { FitCard } from './FitCard';
 import { Gallery } from './Gallery';
 import { PriceCard } from './PriceCard';
 
 type Props = {
   product: Product;
-  fit: ReactNode;
+  match?: Match; onChooseClient: (clientId: string) => void;
   /** Given where they are not docked. */ actions?: ReactNode;
 };
 
-export function ProductDetail({ product, fit, actions }: Props): ReactNode {
+export function ProductDetail({ product, match, onChooseClient, actions }: Props): ReactNode {
   const { t } = useTranslation('catalogue', { keyPrefix: 'product' });
   const isPhone = useSize() === 'phone';
   const { summary, needsTags, active } = product;
@@ -33,7 +35,9 @@ export function ProductDetail({ product, fit, actions }: Props): ReactNode {
   ];
 
   const gallery = <Gallery key={product.id} product={product} />;
-  const overview = (
+  const fit = <FitCard key="fit" product={product} match={match} onChoose={onChooseClient} />;
+ const price = active && <PriceCard key="price" product={product} />;
+ const overview = (
     <>
       {!active && <Notice tone="caution" title={t('discontinued')} text={t('discontinuedBody')} />}
       {Boolean(summary || needsTags.length > 0 || actions) && (
@@ -49,8 +53,7 @@ export function ProductDetail({ product, fit, actions }: Props): ReactNode {
           {actions}
         </Card>
       )}
-      {active && <PriceCard product={product} />}
-      {fit}
+      {match ? [fit, price] : [price, fit]}
     </>
   );
   const specifications = (

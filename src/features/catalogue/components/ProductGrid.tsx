@@ -23,8 +23,10 @@ function useColumns(withFit: boolean): number {
   const size = useSize();
   const { width } = useWindowDimensions();
   if (size === 'phone') return 1;
-  if (size === 'tablet') return withFit ? 2 : 3;
-  return width < FOUR_COLUMNS_FROM ? 3 : 4;
+  
+  const upright = width < FOUR_COLUMNS_FROM ? 3 : 4;
+ // The reasons for a fit need wider cards.
+ return withFit ? upright - 1 : upright;
 }
 
 function FoldHeading({ fold, onPress }: { fold: Fold; onPress: () => void }): ReactNode {
@@ -101,7 +103,7 @@ export function ProductGrid({ model }: { model: CatalogueModel }): ReactNode {
                 {listing && (
                   <ProductCard
                     {...listing}
-                    upright={columns > 1}
+                    upright={columns > 1 && !match}
                     ticked={ticked?.includes(listing.product)}
                     onPress={() => model.press(listing.product)}
                   />

@@ -56,7 +56,7 @@ export function ResultsHeader({ model }: { model: CatalogueModel }): ReactNode {
       ) : (
         <FilterChips model={model} />
       )}
-      <Row wrap gap="none" style={styles.tools}>
+      <Row wrap gap="sm" style={styles.tools}>
         <Text variant="caption" quiet role="status" style={styles.count}>
           {t('count', { count: suited.length })}
         </Text>
@@ -98,6 +98,6 @@ export function ResultsHeader({ model }: { model: CatalogueModel }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.sm },
-  tools: { columnGap: space.sm, marginVertical: -space.xs },
+  tools: {  marginVertical: -space.xs },
   count: { flexGrow: 1 },
 });

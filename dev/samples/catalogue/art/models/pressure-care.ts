@@ -137,7 +137,7 @@ export function heelBoot(): Shape {
     ];
   };
   const steps = spread(0, 1, 40);
-  const strap = (along: number): Shape => sheet(INK, (u, v) => at(along + u * 0.075, v * 1.47, 8.3));
+  const strap = (along: number): Shape => sheet(TEAL, (u, v) => at(along + u * 0.075, v * 1.47, 8.3));
   return [
     sheet(SKY, at, 70),
     sheet(CREAM, (u, v) => at(u, v, 6.2), 50),
@@ -160,9 +160,9 @@ export function heelBoot(): Shape {
 }
 
 export const sockedFoot = (): Shape => [
-  rail(CORAL, 5, 0, '-5,38 -5,9 6,8.6', 5),
-  box(CORAL, [22, 7.6, 9.4], [9, 7, 0], 3.7, 4.6),
-  box(CHALK, [10.6, 5, 10.6], [-5, 41, 0], 1, 5.3),
+  rail(NAVY, 5, 0, '-5,38 -5,9 6,8.6', 5),
+  box(NAVY, [26, 7, 9.6], [10, 6.6, 0], 3.4, 4.8),
+  box(CORAL, [10.6, 5, 10.6], [-5, 41, 0], 1, 5.3),
 ];
 
 export function wedge(color = TEAL): Shape {
