@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES } from '@domain/catalogue/categories';
-import { fitOf, seatFit, VERDICTS } from '@domain/catalogue/fit';
+import { fitOf, VERDICTS } from '@domain/catalogue/fit';
 import type { Product } from '@domain/catalogue/product';
 import { seatSizesOf, sizeLabel, smallestFirst } from '@domain/catalogue/sizes';
 import { whereabouts } from '@domain/dealers/locator';
@@ -23,7 +23,7 @@ import { PickedField } from './PickedField';
 const RECHECK = { shouldValidate: true };
 
 function SizeField({
-  model: { form, criteria },
+  model: { form, draft, client, criteria },
   product,
 }: {
   model: RequestModel;
@@ -31,14 +31,19 @@ function SizeField({
 }): ReactNode {
   const { t } = useTranslation('trials');
   const options = smallestFirst(seatSizesOf(product)).map((size) => {
-    const { verdict } = seatFit(size, criteria);
+    const fit = fitOf(
+      { ...product, seatWidthCm: size.widthCm, seatDepthCm: size.depthCm, seatSizes: [] },
+      criteria,
+    );
     return {
       value: sizeLabel(size),
       label: sizeLabel(size),
-      detail: verdict === 'unchecked' ? undefined : VERDICTS[verdict],
+      detail: client ? VERDICTS[fit.verdict] : undefined,
+      fit,
     };
   });
-  const misfits = fitOf(product, criteria).findings.filter(({ verdict }) => verdict === 'excluded');
+  const { findings } = options.find(({ value }) => value === draft.size)?.fit ?? fitOf(product, criteria);
+  const misfits = findings.filter(({ verdict }) => verdict === 'excluded');
   return (
     <>
       {misfits.length > 0 && (

@@ -16,6 +16,7 @@ import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
 import { relativeDay, useToday } from '@/lib/clock';
 import { useAppNavigation } from '@/lib/routes';
+import { useRecord } from '@/lib/sync';
 import type { TrialsModel } from '../trials.vm';
 import { TrialPicture } from './TrialPicture';
 
@@ -24,6 +25,8 @@ type Props = { model: TrialsModel };
 function TrialCard({ trial, model: { box, shownId, open } }: Props & { trial: Trial }): ReactNode {
   const { t } = useTranslation('trials');
   const today = useToday();
+  const client = useRecord('clients', trial.clientId).data;
+  const party = box === 'inbox' ? trial.requester.name : trial.dealerName;
   const when =
     trial.trialDate && trial.status !== 'closed'
       ? t(`${trial.kind}On`, { day: formatShortDay(trial.trialDate, today) })
@@ -36,8 +39,8 @@ function TrialCard({ trial, model: { box, shownId, open } }: Props & { trial: Tr
           <Text strong numberOfLines={2}>
             {trialTitle(trial)}
           </Text>
-          <Text variant="caption" quiet numberOfLines={1}>
-            {box === 'inbox' ? trial.requester.name : trial.dealerName}
+          <Text variant="caption" quiet numberOfLines={2}>
+            {client ? `${client.displayName} · ${party}` : party}
           </Text>
           <Row wrap gap="xs" justify="space-between">
             <Pill
