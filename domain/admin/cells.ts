@@ -7,7 +7,11 @@ export class CellProblem extends Error {}
 /** How one kind of value is read from a cell's text and written to a cell. Reading `undefined` changes nothing. */
 export type CellKind<Value = unknown> = {
   read(text: string): Value | undefined;
+  /** Rewrites the cells that only the rest of their column can explain. */
+  clarify?(column: string[]): string[];
   write(value: NonNullable<Value>): string | number;
+  /** Digits whose leading zeros matter. A template formats them as text. */
+  isCode?: boolean;
   /** For a preview, where that differs from what is written. */
   show?(value: NonNullable<Value>): string;
 };
@@ -34,7 +38,7 @@ export const tidyCell = (text: string): string =>
     .trim()
     .replace(/^'(?=[-=+@＝＋－＠])/, '');
 
-const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!)$/;
+const SPREADSHEET_ERROR = /^#(#+|N\/A|NAME\?|[A-Z/0]+!)$/;
 
 export function readCell({ kind }: Pick<SheetColumn, 'kind'>, text: string): unknown {
   if (SPREADSHEET_ERROR.test(text))

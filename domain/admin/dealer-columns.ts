@@ -19,6 +19,7 @@ const abbreviation = (region: Region): string => region.replace('AU-', '');
 const postcodeCell: CellKind<string> = {
   read: (text) => text.replace(/\.0$/, '').replace(/^\d{3}$/, '0$&'),
   write: String,
+  isCode: true,
 };
 
 const phoneCell: CellKind<string> = {
@@ -28,6 +29,7 @@ const phoneCell: CellKind<string> = {
     return lineCell.read(text);
   },
   write: String,
+  isCode: true,
 };
 
 const POSITION_HELP = 'In decimal degrees. Leave it blank to use the centre of the postcode.';

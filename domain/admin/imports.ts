@@ -1,6 +1,13 @@
 import * as z from 'zod';
 
-export const IMPORT_LIMITS = { megabytes: 20, unpackedMegabytes: 100, rows: 20_000, columns: 200 };
+export const IMPORT_LIMITS = {
+  formats: 'Excel or CSV',
+  types: ['.csv', '.tsv', '.txt', '.xlsx'],
+  megabytes: 20,
+  unpackedMegabytes: 100,
+  rows: 20_000,
+  columns: 200,
+};
 
 export const SHEET_TYPES = {
   csv: 'text/csv; charset=utf-8',

@@ -32,6 +32,14 @@ export function measureCell(unit: 'kg' | 'cm', example: number): CellKind<number
   };
 }
 
+/** Beside 89.95, "12,900" can only be thousands; so can "12.900" beside 89,95. */
+function settleThousands(prices: string[]): string[] {
+  const [mark, another] = new Set(prices.flatMap((price) => /\d([.,])\d{1,2}(?!\d)/.exec(price)?.[1] ?? []));
+  if (!mark || another) return prices;
+  const thousands = mark === '.' ? /^(\D*[1-9]\d{0,2}),(\d{3}\D*)$/ : /^(\D*[1-9]\d{0,2})\.(\d{3}\D*)$/;
+  return prices.map((price) => price.replace(thousands, '$1$2'));
+}
+
 export function priceCell(currency: Currency): CellKind<number | null> {
   const signs = currency === 'AUD' ? /^(aud?|a)? ?\$|^aud|(\$|aud)$/g : /^(nzd?)? ?\$|^nzd|(\$|nzd)$/g;
   const advice = `Write an amount in ${currency}, such as 1250.00, or POA.`;
@@ -42,6 +50,7 @@ export function priceCell(currency: Currency): CellKind<number | null> {
       // After a dollar sign, a comma before three digits can only mark thousands.
       return readNumber(/\$ ?[1-9]\d{0,2},\d{3}$/.test(text) ? `${amount}.00` : amount, Infinity, advice);
     },
+    clarify: settleThousands,
     write: Number,
     show: formatDollars,
   };
@@ -51,6 +60,10 @@ export const degreesCell: CellKind<number> = {
   read: (text) =>
     text === ''
       ? undefined
-      : readNumber(plainly(text).replace(/ ?°$/, ''), 180, 'Write decimal degrees, such as -33.87.'),
+      : readNumber(
+          plainly(text).replace(/ ?°$/, ''),
+          180,
+          'Write decimal degrees, such as -33.87 or 151.21.',
+        ),
   write: Number,
 };

@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { id, instant } from '../schema';
+import { REGIONS } from '../regions';
+import { id, instant, oneOf } from '../schema';
+import { PROFESSIONS } from '../terms';
 
 export const waitingSchema = z.object({ verifications: z.int(), deletions: z.int() });
 export type Waiting = z.infer<typeof waitingSchema>;
@@ -7,11 +9,15 @@ export type Waiting = z.infer<typeof waitingSchema>;
 export const overviewSchema = z.object({
   members: z.int(),
   newMembers: z.int(),
+  membersByProfession: z.partialRecord(oneOf(PROFESSIONS), z.int()),
+  membersByRegion: z.partialRecord(oneOf(REGIONS), z.int()),
   products: z.int(),
+  inactiveProducts: z.int(),
   productsWithoutPicture: z.int(),
   dealers: z.int(),
   dealersWithoutStaff: z.int(),
   courses: z.int(),
+  completions: z.int(),
   upcomingWebinars: z.int(),
   liveWebinars: z.int(),
   webinarsWithoutRecording: z.int(),

@@ -24,6 +24,7 @@ const skuCell: CellKind<string | null> = {
     }
     return lineCell.read(text) || null;
   },
+  isCode: true,
   write: String,
 };
 

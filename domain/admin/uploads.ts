@@ -1,6 +1,6 @@
 export const MEGABYTE = 1024 * 1024;
 
-export type FileLimit = { megabytes: number };
+export type FileLimit = { megabytes: number; formats: string; types: string[] };
 
 export const UPLOADS = {
   picture: { megabytes: 15, formats: 'JPEG, PNG or WebP', types: ['image/jpeg', 'image/png', 'image/webp'] },

@@ -75,8 +75,8 @@ it.each(
 
 it('changes only the columns that a file has, and clears a cell left empty', async () => {
   await apply(`${CLEAN}B-2,Other,seating,40,10`);
-  const report = await apply('sku,priceNzd,seatWidthCm,Price\n00123,1400,,7');
-  expect(report.ignoredColumns).toEqual(['Price']);
+  const report = await apply('sku,priceNzd,seatWidthCm,Price,Seat depth (")\n00123,1400,,7,18');
+  expect(report.ignoredColumns).toEqual(['Price', 'Seat depth (")']);
   expect(report.rows[0].changes).toEqual([
     { column: 'Price (NZD)', from: '', to: '$1,400.00' },
     { column: 'Seat width (cm)', from: '45.5', to: '' },
@@ -100,6 +100,7 @@ it('names the line, the value and the fix for whatever it cannot be sure of', as
     'e,Eight,seating,6',
     ',Nine,seating,5',
     'F,,seating,0',
+    'Total,,,31',
   ];
   expect(refusalsOf(await preview(`sku,name,category,priceAud\n\n${lines.join('\n')}`))).toEqual([
     '3 Price (AUD) “1,250”: It could mean 1250 or 1.25. Write it as one of those.',
@@ -113,7 +114,17 @@ it('names the line, the value and the fix for whatever it cannot be sure of', as
     expect.stringMatching(
       /^12 Name: Enter the product’s name. Price \(AUD\) “0”: Enter an amount above zero/,
     ),
+    '13 This is a line of totals. Delete it.',
   ]);
+});
+
+it.each([
+  ['12,900', '89.95'],
+  ['12.900', '89,95'],
+  ['$12,900', '90'],
+])('reads %s as thousands beside %s', async (price, neighbour) => {
+  await apply(`sku;name;category;AUD\nA;Bed;seating;${price}\nB;Stool;seating;${neighbour}`);
+  expect((await stored())[0].priceAud).toBe(12_900);
 });
 
 it('refuses a failed formula in a workbook instead of clearing the price', async () => {
@@ -128,6 +139,12 @@ it('refuses a failed formula in a workbook instead of clearing the price', async
   expect(refusalsOf(await preview(file))).toEqual([
     '2 Price (AUD) “#N/A”: That is a spreadsheet error. Correct the formula.',
   ]);
+});
+
+it('adds no duplicate for an exported line whose SKU was cleared', async () => {
+  await apply(CLEAN);
+  const file = String(await download('export', 'csv')).replace('00123', '');
+  expect(refusalsOf(await preview(file))).toEqual([expect.stringMatching(/^2 SKU: Fill this in/)]);
 });
 
 it('imports nothing when the products have changed since the preview', async () => {

@@ -40,7 +40,7 @@ export default function AdminProducts({ navigation }: ScreenProps<'AdminProducts
           {
             title: t('products.product'),
             sort: 'name',
-            flex: 3,
+            flex: 3.6,
             cell: (product) => (
               <Summary title={product.name} leading={<ProductImage product={product} size={44} />} />
             ),

@@ -32,8 +32,7 @@ export function logRoutes(api: Api, { db }: Services): void {
         { sort: '-at', ...query },
         {
           search: [admins.name, action, subject],
-          // Ids rise with time, and have an index.
-          sorts: { at: id, admin: admins.name, action },
+          sorts: { at, admin: admins.name, action },
           id,
         },
       );

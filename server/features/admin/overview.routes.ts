@@ -1,12 +1,14 @@
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { NEW_MEMBER_DAYS, overviewSchema, waitingSchema } from '@domain/admin/overview';
+import type { Queryable } from '@server/db/database';
 import type { Api } from '@server/lib/feature';
 import { found } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
 import { products } from '../catalogue/catalogue.tables';
 import { dealers } from '../dealers/dealers.tables';
-import { courses } from '../learning/learning.tables';
+import { courses, enrolments } from '../learning/learning.tables';
 import { webinars } from '../webinars/webinars.tables';
 import { users } from '../me/me.tables';
 import { DEALERS_SHOWN } from './dealers.routes';
@@ -14,6 +16,15 @@ import { PRODUCTS_SHOWN } from './products.routes';
 
 const config = { access: 'admin' } as const;
 const staying = isNull(users.deletionRequestedAt);
+
+async function membersBy(db: Queryable, column: PgColumn): Promise<Record<string, number>> {
+  const groups = await db
+    .select({ key: column, size: count() })
+    .from(users)
+    .where(and(staying, isNotNull(column)))
+    .groupBy(column);
+  return Object.fromEntries(groups.map(({ key, size }) => [key, size]));
+}
 
 export function overviewRoutes(api: Api, { db, now }: Services): void {
   api.get('/admin/waiting', { config, schema: { response: { 200: waitingSchema } } }, async () => ({
@@ -29,15 +40,21 @@ export function overviewRoutes(api: Api, { db, now }: Services): void {
         members: db.$count(users, staying),
         newMembers: db.$count(users, and(staying, gt(users.createdAt, subDays(now(), NEW_MEMBER_DAYS)))),
         products: db.$count(products, PRODUCTS_SHOWN.active),
+        inactiveProducts: db.$count(products, PRODUCTS_SHOWN.inactive),
         productsWithoutPicture: db.$count(products, PRODUCTS_SHOWN.unpictured),
         dealers: db.$count(dealers, DEALERS_SHOWN.listed),
         dealersWithoutStaff: db.$count(dealers, DEALERS_SHOWN.unstaffed),
         courses: db.$count(courses, eq(courses.active, true)),
+        completions: db.$count(enrolments, isNotNull(enrolments.completedAt)),
         upcomingWebinars: webinarsThat(eq(webinars.status, 'scheduled'), gt(webinars.startsAt, now())),
         liveWebinars: webinarsThat(eq(webinars.status, 'live')),
         webinarsWithoutRecording: webinarsThat(eq(webinars.status, 'ended'), isNull(webinars.recordingUrl)),
       })
       .from(sql`(SELECT) AS once`);
-    return found(counts, 'overview');
+    return {
+      ...found(counts, 'overview'),
+      membersByProfession: await membersBy(db, users.profession),
+      membersByRegion: await membersBy(db, users.region),
+    };
   });
 }

@@ -1,15 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IMPORT_LIMITS, type ImportReport, type SheetSubject } from '@domain/admin/imports';
+import type { ImportReport, SheetSubject } from '@domain/admin/imports';
 import { ApiError } from '@/lib/api-error';
 import { errorText } from '@/lib/error-text';
 import { http } from '@/lib/http';
 import { newId } from '@/lib/ids';
 import { useEditorExit } from './editor.vm';
-import { chooseFiles, useFileSender, type Sending } from './upload.vm';
+import { useFileSender, type Sending } from './upload.vm';
 
-const SHEET_FILES = { megabytes: IMPORT_LIMITS.megabytes, types: ['.csv', '.tsv', '.txt', '.xlsx'] };
 const PROGRESS_EVERY_MS = 250;
 
 type Preview = { id: string; file: File; report: ImportReport };
@@ -20,7 +19,7 @@ export type ImportJob = {
   /** How many rows the server has written, while an import runs. */
   saved?: number;
   failure?: string;
-  choose: () => Promise<void>;
+  open: (files: File[]) => Promise<void>;
   confirm: () => Promise<unknown>;
   startAgain: () => void;
   leave: () => void;
@@ -58,8 +57,7 @@ export function useImport(subject: SheetSubject): ImportJob {
     sending,
     saved: importing.isPending ? (progress.data?.saved ?? 0) : undefined,
     failure: importing.error ? errorText(importing.error) : undefined,
-    async choose() {
-      const [file] = await chooseFiles(SHEET_FILES);
+    async open([file]) {
       if (!file) return;
       importing.reset();
       // A copy, so that what is imported is what was previewed even if the file is saved again in between.

@@ -6,6 +6,9 @@ import { badFile } from '../../files/files.receive';
 /** How far down a file its headings may stand, under titles and notes. */
 export const HEADINGS_WITHIN = 30;
 
+/** Without its punctuation, `Seat width (")` would pass for the column in centimetres. */
+const INCHES = /\(["″”]+\)/;
+
 /** Every row of a sheet as text, empty ones included, so that a row's place gives its number. */
 export type Grid = string[][];
 
@@ -36,7 +39,9 @@ export function findHeadings<Reading extends { grid: Grid }>(
   );
   const candidates = readings.flatMap((reading) =>
     reading.grid.slice(0, HEADINGS_WITHIN).map((cells, place) => {
-      const named = cells.slice(0, IMPORT_LIMITS.columns).map((cell) => spellings.get(squash(cell)));
+      const named = cells
+        .slice(0, IMPORT_LIMITS.columns)
+        .map((cell) => (INCHES.test(cell) ? undefined : spellings.get(squash(cell))));
       return { reading, headings: { place, cells, columns: named }, known: new Set(named.filter(Boolean)) };
     }),
   );

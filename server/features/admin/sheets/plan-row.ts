@@ -4,6 +4,8 @@ import { SHEET_COLUMNS } from '@domain/admin/sheets';
 import type { Headings } from './grid';
 import { RowProblem, type Fields, type Kept, type Subject } from './subject';
 
+const TOTAL = /^(grand |sub-?)?totals?:?$/i;
+
 type Reading = { column: SheetColumn; text: string; value?: unknown; problem?: string };
 
 export type RowPlan = Pick<ImportRow, 'name' | 'changes' | 'problems'> & {
@@ -51,12 +53,17 @@ export function planRow(
   );
   const given = fieldsOf(readings);
   const nameOf = ({ sku, name }: Fields): string => shorten([sku, name].filter(Boolean).join(' · '), 220);
-  const refused = (...problems: string[]): RowPlan => ({ name: nameOf(given), given, changes: [], problems });
+  const refused = (...problems: string[]): RowPlan => ({
+    name: nameOf(given),
+    given,
+    changes: [],
+    problems: TOTAL.test(cells.find(Boolean) ?? '') ? ['This is a line of totals. Delete it.'] : problems,
+  });
 
   // With a value too many or too few, every later one would land in the wrong column.
   if (cells.length !== headings.cells.length) {
     return refused(
-      `This line has ${cells.length} values under ${headings.cells.length} headings. Give one for each, with quotation marks around any that holds a comma.`,
+      `This line has ${cells.length} ${cells.length === 1 ? 'value' : 'values'} under ${headings.cells.length} headings. Give one for each, with quotation marks around any that holds a comma.`,
     );
   }
   const keyProblem = readings.find(({ column }) => column === columns[0])?.problem;

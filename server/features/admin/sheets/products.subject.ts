@@ -14,9 +14,11 @@ export const productSubject: Subject = {
     const withoutZeros = new Map(
       [...byKey.keys()].flatMap((sku) => (/^0\d+$/.test(sku) ? [[sku.replace(/^0+/, ''), sku]] : [])),
     );
+    const withSku = new Set<unknown>(kept.flatMap(({ sku, plumblineId }) => (sku ? plumblineId : [])));
     return (given) => {
       const key = keyOf(given);
-      if (!key) throw new RowProblem('SKU: Fill this in. It says which product the line is about.');
+      if (!key || (!given.sku && withSku.has(given.plumblineId)))
+        throw new RowProblem('SKU: Fill this in. It says which product the line is about.');
       // The second finds a product that had no SKU until this row gave it one.
       const product = byKey.get(key) ?? byKey.get(keyOf({ plumblineId: given.plumblineId }));
       const meant = !product && withoutZeros.get(key);

@@ -37,5 +37,14 @@ export async function readTable(content: Buffer, columns: SheetColumn[]): Promis
   if (lines.length > IMPORT_LIMITS.rows) throw tooManyRows();
   if (lines.some(({ cells }) => cells.length > IMPORT_LIMITS.columns)) throw tooManyColumns();
   if (lines.length === 0) throw badFile('That file has headings but no rows under them.');
-  return { ...table, lines: lines.map(({ line, cells }) => ({ line, cells: cells.map(tidyCell) })) };
+  const clarified = table.headings.columns.map((column, place) =>
+    column?.kind.clarify?.(lines.map(({ cells }) => cells[place] ?? '')),
+  );
+  return {
+    ...table,
+    lines: lines.map(({ line, cells }, row) => ({
+      line,
+      cells: cells.map((cell, place) => tidyCell(clarified[place]?.[row] ?? cell)),
+    })),
+  };
 }

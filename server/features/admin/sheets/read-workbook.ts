@@ -13,14 +13,16 @@ const EXCEL_ROWS = 1_048_576;
 /** Over all sheets. It leaves room for a few that are formatted down to Excel's last row. */
 const MOST_CELLS = IMPORT_LIMITS.rows * IMPORT_LIMITS.columns + 2 * EXCEL_ROWS;
 
-const ROW_OR_CELL = /<(?:\w+:)?(row|c)\s(?:[^<>]*?\s)?r\s*=\s*["']([A-Z]*)([^"'<>]*)["'][^<>]*>/g;
+const ROW_OR_CELL = /<(?:\w+:)?(row|c)\s[^<>]*/g;
+const ADDRESS = /\sr\s*=\s*["']([A-Z]*)([^"']*)/;
 
 /** The reader makes a place for every cell up to the farthest one that has a value, however few that is. */
 function cellsSpanned(sheet: string): number {
   let [lastRow, rows, columns] = [0, 0, 0];
-  for (const [tag, element, letters = '', digits] of sheet.matchAll(ROW_OR_CELL)) {
+  for (const [tag, element] of sheet.matchAll(ROW_OR_CELL)) {
+    const [, letters = '', digits = ''] = ADDRESS.exec(tag) ?? [];
     lastRow = Math.max(lastRow, Number(digits));
-    if (element === 'row' || tag.endsWith('/>')) continue;
+    if (element === 'row' || tag.endsWith('/')) continue;
     rows = lastRow;
     columns = Math.max(
       columns,

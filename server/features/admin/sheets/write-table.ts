@@ -7,6 +7,9 @@ import type { Fields } from './subject';
 
 export const GUIDE_SHEET = 'How to fill it in';
 
+/** Ready under the table, so that what is typed there keeps its leading zeros too. */
+const BLANK_ROWS = 1000;
+
 type Rows = (string | number)[][];
 
 const heading = (value: string) => ({ value, fontWeight: 'bold', backgroundColor: colors.tealTint }) as const;
@@ -25,10 +28,15 @@ function workbook(name: string, columns: SheetColumn[], rows: Rows): Promise<Buf
   const data = rows.map((row) =>
     row.map((value) => (typeof value === 'number' ? value : value && { value, type: String, format: '@' })),
   );
+  const blankRow = columns.map(({ kind }) => (kind.isCode ? { type: String, format: '@' } : null));
   return writeExcelFile([
     {
       sheet: name,
-      data: [columns.map((column) => heading(column.heading)), ...data],
+      data: [
+        columns.map((column) => heading(column.heading)),
+        ...data,
+        ...Array.from({ length: BLANK_ROWS }, () => blankRow),
+      ],
       columns: columns.map((column) => ({
         width: column.field === 'name' ? 44 : Math.max(16, column.heading.length + 3),
       })),

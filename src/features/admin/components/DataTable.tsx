@@ -59,6 +59,7 @@ export function DataTable<T extends Keyed>({
   });
   const { data, isPlaceholderData, isPaused } = table.query;
   const isNarrowed = table.searched !== '' || table.show !== filters[0]?.value || isPlaceholderData;
+  if (data?.total === 0 && !isNarrowed && filters.length === 0) return <EmptyView {...empty} />;
 
   function content(): ReactNode {
     if (!data || (isPlaceholderData && isPaused)) return <Awaiting query={table.query} />;

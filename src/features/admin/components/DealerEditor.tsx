@@ -69,7 +69,8 @@ export function DealerEditor({ dealer }: { dealer?: StaffedDealer }): ReactNode 
           />
         </Grid>
       </Card>
-      <DealerPlace form={form} />
+      {/* Starting again restores the old postcode, which must not count as a new one. */}
+      <DealerPlace key={form.startAgain ? 'kept' : 'stored'} form={form} />
       <Card title={t('dealers.offer')} gap="lg">
         <ChipsField
           control={control}

@@ -4,6 +4,7 @@ import type { DealerFields } from '@domain/dealers/dealer';
 import { COUNTRIES, countryOf, REGIONS } from '@domain/regions';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Field } from '@/components/form/Field';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
@@ -12,6 +13,7 @@ import { Grid } from '@/components/Grid';
 import { Notice } from '@/components/Notice';
 import { optionsOf } from '@/components/options';
 import { Row } from '@/components/Stack';
+import { PositionMap } from '@/features/dealers/components/PositionMap';
 import { usePosition } from '../dealer.vm';
 
 const REGION_OPTIONS = optionsOf(REGIONS).map((option) => ({
@@ -39,6 +41,9 @@ export function DealerPlace({ form }: { form: Form<DealerFields> }): ReactNode {
         />
       </Grid>
       {problem !== undefined && <Notice tone="caution" title={problem} text={t('dealers.placeByHand')} />}
+      <Field label={t('dealers.position')} hint={t('dealers.positionHint')}>
+        <PositionMap position={point} onChange={moveTo} height={260} />
+      </Field>
       {/* A phone's decimal keypad has no minus sign, and every latitude here needs one. */}
       <Grid min={110} most={2} gap="lg">
         <NumberField control={control} name="lat" label={t('dealers.lat')} inputMode="text" />

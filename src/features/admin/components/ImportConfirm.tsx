@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ImportReport } from '@domain/admin/imports';
+import { IMPORT_LIMITS, type ImportReport } from '@domain/admin/imports';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useSize } from '@/lib/layout';
 import { Bar } from '@/ui-kit/Progress';
+import { chooseFiles } from '../choose-files';
 import type { ImportJob } from '../import.vm';
 
 /** How much of the bar stands for sending the file. Saving its rows is the rest. */
@@ -24,7 +25,7 @@ export function ImportConfirm({ job, report }: { job: ImportJob; report: ImportR
       return {
         note: t('imports.fixFirst', { count: report.refused }),
         label: t('imports.chooseAgain'),
-        onPress: job.choose,
+        onPress: () => chooseFiles(IMPORT_LIMITS).then(job.open),
       };
     }
     if (count === 0) return { note: t('imports.nothing'), label: t('common:done'), onPress: job.leave };

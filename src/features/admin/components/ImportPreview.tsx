@@ -16,10 +16,10 @@ import { useSize } from '@/lib/layout';
 import { ImportLine, OUTCOME_LOOKS } from './ImportLine';
 import { Pager } from './Pager';
 
-function Lines({ report, outcome }: { report: ImportReport; outcome: Outcome }): ReactNode {
+function Lines({ report, outcomes }: { report: ImportReport; outcomes: Outcome[] }): ReactNode {
   const { t } = useTranslation('admin');
   const [page, setPage] = useState(1);
-  const rows = report.rows.filter((row) => row.outcome === outcome);
+  const rows = outcomes.flatMap((outcome) => report.rows.filter((row) => row.outcome === outcome));
   return (
     <Column gap="sm">
       {rows.length > TABLE_PAGE_SIZE && <Pager page={page} total={rows.length} onTurn={setPage} />}
@@ -30,9 +30,9 @@ function Lines({ report, outcome }: { report: ImportReport; outcome: Outcome }):
           ))}
         </Rows>
       </Card>
-      {report[outcome] > rows.length && (
+      {outcomes.some((outcome) => report[outcome] > MOST_ROWS_LISTED) && (
         <Text variant="caption" quiet>
-          {t('imports.listedFirst', { most: MOST_ROWS_LISTED, total: report[outcome] })}
+          {t('imports.listedFirst', { most: MOST_ROWS_LISTED })}
         </Text>
       )}
     </Column>
@@ -42,7 +42,7 @@ function Lines({ report, outcome }: { report: ImportReport; outcome: Outcome }):
 export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
   const { t } = useTranslation('admin');
   const outcomes = OUTCOMES.filter((outcome) => report[outcome] > 0);
-  const [shown, setShown] = useState(outcomes[0]);
+  const [shown, setShown] = useState<Outcome | 'all'>('all');
   const ignored = (['ignoredColumns', 'ignoredSheets'] as const).filter((kind) => report[kind].length > 0);
   return (
     <>
@@ -71,15 +71,20 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
           text={t(`imports.${kind}`, { count: report[kind].length, names: report[kind].join(', ') })}
         />
       ))}
-      {shown ? (
+      {outcomes.length > 0 ? (
         <>
-          <Tabs
-            label={t('table.show')}
-            value={shown}
-            onChange={setShown}
-            options={outcomes.map((value) => ({ value, label: t(`imports.outcome.${value}`) }))}
-          />
-          <Lines key={shown} report={report} outcome={shown} />
+          {outcomes.length > 1 && (
+            <Tabs
+              label={t('table.show')}
+              value={shown}
+              onChange={setShown}
+              options={[
+                { value: 'all', label: t('imports.all') },
+                ...outcomes.map((value) => ({ value, label: t(`imports.outcome.${value}`) })),
+              ]}
+            />
+          )}
+          <Lines key={shown} report={report} outcomes={shown === 'all' ? outcomes : [shown]} />
         </>
       ) : (
         <EmptyView icon="check-all" title={t('imports.sameTitle')} body={t('imports.sameBody')} />

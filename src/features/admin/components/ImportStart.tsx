@@ -19,9 +19,9 @@ export function ImportStart({ subject, job }: { subject: SheetSubject; job: Impo
         <Card title={t('imports.yourFile')}>
           <FileButton
             label={t('imports.choose')}
-            limit={{ ...IMPORT_LIMITS, formats: t('imports.formats') }}
+            limit={IMPORT_LIMITS}
             sending={job.sending}
-            onPress={job.choose}
+            onFiles={job.open}
           />
           <Text variant="caption" quiet>
             {t('imports.promise', { rows: IMPORT_LIMITS.rows })}
@@ -32,6 +32,7 @@ export function ImportStart({ subject, job }: { subject: SheetSubject; job: Impo
           <Row wrap gap="sm">
             <Button
               compact
+              fill
               variant="tonal"
               icon="file-excel-outline"
               label={t('imports.excelTemplate')}
@@ -39,6 +40,7 @@ export function ImportStart({ subject, job }: { subject: SheetSubject; job: Impo
             />
             <Button
               compact
+              fill
               variant="tonal"
               icon="file-delimited-outline"
               label={t('imports.csvTemplate')}

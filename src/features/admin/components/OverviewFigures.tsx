@@ -56,13 +56,18 @@ export function OverviewMetrics({ overview }: { overview: Overview }): ReactNode
         icon="account-multiple-outline"
         title={t('overview.members')}
         value={figure(overview.members)}
-        unit={t('overview.newMembers', { count: overview.newMembers, days: NEW_MEMBER_DAYS })}
+        unit={t('overview.signedUp')}
+        pill={{
+          tone: 'brand',
+          label: t('overview.newMembers', { count: overview.newMembers, days: NEW_MEMBER_DAYS }),
+        }}
       />
       <MetricCard
         icon="wheelchair-accessibility"
         title={t('sections.AdminProducts')}
         value={figure(overview.products)}
         unit={t('overview.active')}
+        pill={{ label: t('overview.inactive', { count: overview.inactiveProducts }) }}
         onPress={() => navigation.push('AdminProducts')}
       />
       <MetricCard
@@ -70,6 +75,10 @@ export function OverviewMetrics({ overview }: { overview: Overview }): ReactNode
         title={t('sections.AdminDealers')}
         value={figure(overview.dealers)}
         unit={t('overview.listed')}
+        pill={{
+          tone: 'brand',
+          label: t('overview.staffed', { count: overview.dealers - overview.dealersWithoutStaff }),
+        }}
         onPress={() => navigation.push('AdminDealers')}
       />
       <MetricCard
@@ -77,6 +86,8 @@ export function OverviewMetrics({ overview }: { overview: Overview }): ReactNode
         title={t('sections.AdminCourses')}
         value={figure(overview.courses)}
         unit={t('overview.published')}
+        pill={{ tone: 'brand', label: t('overview.completed', { count: overview.completions }) }}
+        onPress={() => navigation.push('AdminCourses')}
       />
     </Grid>
   );

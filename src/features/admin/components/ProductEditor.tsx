@@ -169,7 +169,14 @@ export function ProductEditor({ product }: { product?: Product }): ReactNode {
           label={t('products.category')}
           options={optionsOf(CATEGORIES)}
         />
-        <TextField control={control} name="summary" label={t('products.summary')} multiline optional />
+        <TextField
+          control={control}
+          name="summary"
+          label={t('products.summary')}
+          multiline
+          numberOfLines={5}
+          optional
+        />
       </Card>
       <Card title={t('products.files')} gap="lg">
         <UploadField

@@ -13,7 +13,7 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { serverUrl } from '@/lib/http';
 import { colors, radius, space } from '@/styles';
-import { useUpload } from '../upload.vm';
+import { useFileSender } from '../upload.vm';
 import { FileButton } from './FileButton';
 
 const ICONS = { document: 'file-document-outline', video: 'play-box-outline' } as const;
@@ -37,6 +37,7 @@ export function UploadField<V extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name });
   const urls: string[] = [value || []].flat();
+  const { sending, send } = useFileSender();
   const room = (most ?? 1) - urls.length;
   // The list can be rearranged while a slow upload is on its way.
   const latest = useRef(urls);
@@ -46,7 +47,13 @@ export function UploadField<V extends FieldValues>({
     latest.current = next;
     onChange(most ? next : (next[0] ?? null));
   }
-  const { sending, upload } = useUpload(kind, room, (url) => change([...latest.current, url]));
+
+  async function upload(files: File[]): Promise<void> {
+    for (const file of files) {
+      const { url } = await send<{ url: string }>('/admin/files', { kind }, file);
+      change([...latest.current, url]);
+    }
+  }
 
   return (
     <Field {...frame} error={error?.message}>
@@ -73,7 +80,13 @@ export function UploadField<V extends FieldValues>({
         );
       })}
       {room > 0 && (
-        <FileButton label={t(`upload.${kind}`)} limit={UPLOADS[kind]} sending={sending} onPress={upload} />
+        <FileButton
+          label={t(`upload.${kind}`)}
+          limit={UPLOADS[kind]}
+          sending={sending}
+          most={room}
+          onFiles={upload}
+        />
       )}
     </Field>
   );
