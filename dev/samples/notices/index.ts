@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { subMinutes } from 'date-fns/subMinutes';
 import { inArray, lt, sql } from 'drizzle-orm';
+import { audienceSchema } from '@domain/admin/announcements';
 import { totalHours } from '@domain/cpd/entries';
 import { dayInRegion } from '@domain/cpd/local-day';
 import { cpdRules, yearOf, yearStarting } from '@domain/cpd/year';
 import { daysBetween, plusDays, type Day } from '@domain/dates';
+import { announcements } from '@server/features/admin/admin.tables';
 import { users } from '@server/features/me/me.tables';
-import { notify, type Notice } from '@server/features/notifications/notifications.send';
+import { notify } from '@server/features/notifications/notifications.send';
 import { notifications } from '@server/features/notifications/notifications.tables';
 import { accepted } from '../../caller';
 import type { SampleContext, SampleSet } from '../sample-set';
@@ -15,30 +17,26 @@ import { EARLIER_YEARS, THIS_YEAR, type Activity } from './activities';
 const HOURS_THIS_YEAR = 12.5;
 const READ_AFTER_MINUTES = 3000;
 
-const NOTICES: (Omit<Notice, 'key' | 'sentAt'> & { minutesAgo: number })[] = [
+const ANNOUNCEMENTS = [
   {
     minutesAgo: 190,
-    topic: 'update',
     title: 'New webinars are open for registration',
     body: 'Attend live and the hours go into your CPD log by themselves.',
     link: '/learning',
   },
   {
     minutesAgo: 1620,
-    topic: 'update',
     title: 'More cushions are available to trial',
     body: 'Dealers now carry trial stock across the pressure care range. Ask from any product’s page.',
     link: '/catalogue',
   },
   {
     minutesAgo: 5900,
-    topic: 'update',
     title: 'Allow longer for made-to-measure seating',
     body: 'Custom backrests are taking about four weeks from order. Standard sizes still ship within five working days.',
   },
   {
     minutesAgo: 17_350,
-    topic: 'update',
     title: 'Is your CPD log ready for an audit?',
     body: 'A certificate alone is rarely enough. Add a reflection to each activity while it is fresh.',
     link: '/cpd',
@@ -74,16 +72,15 @@ async function addNotices({
   services: { db, now },
   as: { empty: _empty, ...others },
 }: SampleContext): Promise<void> {
-  const audience = inArray(
+  const logins = inArray(
     users.id,
     Object.values(others).map(({ user }) => user.id),
   );
-  for (const { minutesAgo, ...notice } of NOTICES) {
-    await notify(db, audience, {
-      ...notice,
-      key: `sample ${minutesAgo}`,
-      sentAt: subMinutes(now(), minutesAgo),
-    });
+  for (const { minutesAgo, link, ...words } of ANNOUNCEMENTS) {
+    const [id, sentAt] = [randomUUID(), subMinutes(now(), minutesAgo)];
+    const recipients = await notify(db, logins, { ...words, key: `announcement:${id}`, topic: 'update', link, sentAt });
+    const audience = audienceSchema.parse({ group: 'everyone' });
+    await db.insert(announcements).values({ ...words, id, sentAt, recipients, audience });
   }
   await db
     .update(notifications)

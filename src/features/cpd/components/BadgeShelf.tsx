@@ -9,6 +9,7 @@ import { Grid } from '@/components/Grid';
 import { Pill } from '@/components/Pill';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useCourses } from '@/features/learning/learning.api';
 import { useToday } from '@/lib/clock';
 import { Bar } from '@/ui-kit/Progress';
 import type { Entry } from '../log.vm';
@@ -40,7 +41,7 @@ function Badge({ badge: { code, name, earnedOn, progress } }: { badge: ShelvedBa
 
 export function BadgeShelf({ entries, shown }: { entries: Entry[]; shown: Standing }): ReactNode {
   const { t } = useTranslation('cpd', { keyPrefix: 'badges' });
-  const badges = badgeShelf(entries, shown, []);
+  const badges = badgeShelf(entries, shown, useCourses().data ?? []);
   const earned = badges.filter(({ earnedOn }) => earnedOn).length;
   return (
     <Card title={t('title')} action={<Pill label={t('count', { earned, all: badges.length })} />}>
