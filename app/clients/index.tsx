@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/Page';
 import { Split } from '@/components/Split';
-import { EmptyView } from '@/components/state/EmptyView';
 import { ClientList } from '@/features/clients/components/ClientList';
 import { ClientPage } from '@/features/clients/components/ClientPage';
 import { NoClients } from '@/features/clients/components/NoClients';
+import { CaseloadSummary } from '@/features/home/components/CaseloadSummary';
 import { useSize } from '@/lib/layout';
 import type { ScreenProps } from '@/lib/routes';
 import { CLIENT_TABS, CLIENT_VIEWS } from '@/lib/routes/clients';
@@ -52,11 +52,7 @@ export default function Clients({ navigation, route: { params } }: ScreenProps<'
           />
         )
       }
-      placeholder={
-        <Page>
-          <EmptyView icon="account-outline" title={t('choose.title')} body={t('choose.body')} />
-        </Page>
-      }
+      placeholder={<CaseloadSummary />}
     />
   );
 }

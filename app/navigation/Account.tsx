@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import type { Member, User } from '@domain/accounts/user';
 import { ConfirmHost } from '@/components/confirm';
+import { usePriceGuard } from '@/features/catalogue/pricing';
 import { LockGate } from '@/features/lock/components/LockGate';
 import { InboxWatcher } from '@/features/notifications/components/InboxWatcher';
 import { MeContext } from '@/lib/me';
@@ -15,6 +16,7 @@ const ProfileSetup = deferred(() => import('../profile-setup'));
 const isMember = (user: User): user is Member => user.profession !== null && user.region !== null;
 
 function Stage({ user }: { user: User }): ReactNode {
+  usePriceGuard(user);
   if (user.deletionRequestedAt) return <DeletionPending user={user} />;
   if (!isMember(user)) return <ProfileSetup user={user} />;
   return (

@@ -20,10 +20,10 @@ export type Metric = {
 
 export function MetricCard({ icon, title, value, unit, pill, note, onPress }: Metric): ReactNode {
   return (
-    <Card gap="sm" onPress={onPress} style={styles.card}>
-      <Row gap="sm">
+    <Card gap="sm" onPress={onPress}>
+      <Row gap="sm" align="flex-start" style={styles.heading}>
         <IconTile icon={icon} size={36} />
-        <Column fill gap="none">
+        <Column fill gap="none" justify="center" style={styles.words}>
           <Text strong numberOfLines={2} style={styles.title}>
             {title}
           </Text>
@@ -47,4 +47,9 @@ export function MetricCard({ icon, title, value, unit, pill, note, onPress }: Me
   );
 }
 
-const styles = StyleSheet.create({ card: { justifyContent: 'space-between' }, title: { lineHeight: 19 } });
+const styles = StyleSheet.create({
+  // The heading takes up the slack, so that the figures in a row of cards line up.
+  heading: { flexGrow: 1 },
+  words: { minHeight: 36 },
+  title: { lineHeight: 19 },
+});

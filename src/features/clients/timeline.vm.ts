@@ -11,7 +11,7 @@ import { useToday } from '@/lib/clock';
 import { useAppNavigation } from '@/lib/routes';
 import type { Local } from '@/lib/sync';
 import { toolIcon } from '../assessments/tool-icon';
-import { measuresLine } from '../measurements/measure-text';
+import { measurePhrases } from '../measurements/measure-text';
 import type { ClientFile } from './client-file.vm';
 
 export type TimelineEntry = {
@@ -72,15 +72,18 @@ export function useTimeline({
         open: () => openAssessment(assessment),
       };
     }),
-    ...measurements.map((measurement) => ({
-      id: measurement.id,
-      ...dated(measurement.takenAt, measurement.notes),
-      icon: 'ruler' as const,
-      title: measuresLine(measurement),
-      pill: unlessHeld(measurement, { label: t('timeline.measured') }),
-      open: () =>
-        navigation.navigate('Measurement', { clientId: measurement.clientId, measurementId: measurement.id }),
-    })),
+    ...measurements.map((measurement) => {
+      const { id, clientId, takenAt, notes } = measurement;
+      const phrases = measurePhrases(measurement);
+      return {
+        id,
+        ...dated(takenAt, [...phrases.slice(2), notes].filter(Boolean).join(' · ')),
+        icon: 'ruler' as const,
+        title: sentenceCase(phrases.slice(0, 2).join(', ')),
+        pill: unlessHeld(measurement, { label: t('timeline.measured') }),
+        open: () => navigation.navigate('Measurement', { clientId, measurementId: id }),
+      };
+    }),
     ...reports.map((report) => ({
       id: report.id,
       ...dated(report.updatedAt),

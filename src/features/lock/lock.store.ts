@@ -90,3 +90,5 @@ export async function setLockEnabled(user: User, enabled: boolean): Promise<void
 }
 
 export const declineLock = (): Promise<void> => keep({ offered: true });
+
+export const forgetLock = (accountId: string): Promise<void> => AsyncStorage.removeItem(keyFor(accountId));

@@ -24,7 +24,7 @@ export function MeasureCard({ measure, latest }: { measure: Measure; latest: Lat
     <MetricCard
       icon={ICONS[measure]}
       title={label}
-      note={formatShortDay(taken.takenAt, today)}
+      pill={{ label: formatShortDay(taken.takenAt, today) }}
       value={String(taken.value)}
       unit={unit}
     />
