@@ -22,24 +22,35 @@ export default function Compare({ route, navigation }: ScreenProps<'Compare'>): 
   const add = { icon: 'plus', label: t('add'), onPress: () => setAdding(true) } as const;
 
   return (
-    <Page back scroll={false}
+    <Page
+      back
+      scroll={false}
       title={t('title')}
       actions={ids.length > 0 && ids.length < MOST_COMPARED && <HeaderAction {...add} />}
     >
-      <PageBody><Loaded query={catalogue}>
-        {() =>
-          products.length === 0 ? (
-            <EmptyView icon="compare-horizontal" title={t('emptyTitle')} body={t('emptyBody')} action={add} />
-          ) : (
-            <Comparison
-              products={products}
-              match={match}
-              onOpen={(productId) => navigation.navigate('Product', { productId, clientId: match?.clientId })}
-              onRemove={toggle}
-            />
-          )
-        }
-      </Loaded></PageBody>
+      <PageBody>
+        <Loaded query={catalogue}>
+          {() =>
+            products.length === 0 ? (
+              <EmptyView
+                icon="compare-horizontal"
+                title={t('emptyTitle')}
+                body={t('emptyBody')}
+                action={add}
+              />
+            ) : (
+              <Comparison
+                products={products}
+                match={match}
+                onOpen={(productId) =>
+                  navigation.navigate('Product', { productId, clientId: match?.clientId })
+                }
+                onRemove={toggle}
+              />
+            )
+          }
+        </Loaded>
+      </PageBody>
       {adding && (
         <ProductPicker exclude={ids} onChoose={({ id }) => toggle(id)} onClose={() => setAdding(false)} />
       )}

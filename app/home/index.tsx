@@ -7,6 +7,7 @@ import { Greeting } from '@/features/home/components/Greeting';
 import { NeedsAttention } from '@/features/home/components/NeedsAttention';
 import { RecentClients } from '@/features/home/components/RecentClients';
 import { Shortcuts } from '@/features/home/components/Shortcuts';
+import { NextWebinarCard } from '@/features/webinars/components/NextWebinarCard';
 import { useSize } from '@/lib/layout';
 
 export default function Home(): ReactNode {
@@ -20,6 +21,7 @@ export default function Home(): ReactNode {
         <Column>
           <Grid min={132} most={2}>
             <CpdCard />
+            <NextWebinarCard />
           </Grid>
           {!isPhone && <RecentClients />}
         </Column>

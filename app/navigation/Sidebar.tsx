@@ -8,12 +8,13 @@ import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useUnreadCount } from '@/features/notifications/notifications.api';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useSize } from '@/lib/layout';
 import { colors, radius, space } from '@/styles';
 import { Logo, Mark } from '@/ui-kit/Logo';
 import { DestinationLink } from './DestinationLink';
 import { DESTINATIONS, type Destination } from '@/components/destinations';
-import { usePlace, useScreens } from './navigator';
+import { openSyncScreen, usePlace, useScreens } from './navigator';
 
 function Unread({ isRail }: { isRail: boolean }): ReactNode {
   const count = useUnreadCount();
@@ -71,6 +72,7 @@ export function Sidebar(): ReactNode {
             <Item key={to} to={to} isRail={isRail} />
           ))}
       </ScrollView>
+      <SyncStatus rail={isRail} onPress={openSyncScreen} />
     </View>
   );
 }

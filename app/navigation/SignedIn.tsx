@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ShellContext, type Shell } from '@/components/page-context';
+import { OfflineStrip } from '@/features/sync/components/OfflineStrip';
 import { useWording } from '@/features/wording/wording.api';
 import { useSize } from '@/lib/layout';
 import { colors } from '@/styles';
-import { container, goBack, notePlace, useScreens, type DrawerRoutes } from './navigator';
+import { container, goBack, notePlace, openSyncScreen, useScreens, type DrawerRoutes } from './navigator';
 import { isSignedOutPath, returnAddress } from './return-address';
 import { screenLayout } from './screen-layout';
 import { destinationOf } from './screens';
@@ -22,7 +23,7 @@ const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
 const DRAWER_WIDTHS = { phone: 280, tablet: 96, desktop: 236 };
-const shell: Shell = { tabBar: <TabBar />, goBack };
+const shell: Shell = { banner: <OfflineStrip onPress={openSyncScreen} />, tabBar: <TabBar />, goBack };
 
 const readAddress: typeof getStateFromPath = (path, config) => {
   returnAddress.wanted = false;

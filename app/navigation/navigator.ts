@@ -45,3 +45,8 @@ export function goBack(): void {
 }
 
 export const openDrawer = (): void => container.dispatch(DrawerActions.openDrawer());
+
+export function openSyncScreen(): void {
+  container.dispatch(DrawerActions.closeDrawer());
+  if (container.getCurrentRoute()?.name !== 'Sync') container.dispatch(StackActions.push('Sync'));
+}

@@ -63,7 +63,8 @@ export default function Product({ route, navigation }: ScreenProps<'Product'>): 
       <ProductDetail
         product={product}
         actions={!isPhone && actions}
-        match={match} onChooseClient={(clientId) => navigation.setParams({ clientId })}
+        match={match}
+        onChooseClient={(clientId) => navigation.setParams({ clientId })}
       />
     </Page>
   );

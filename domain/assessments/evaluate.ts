@@ -92,7 +92,9 @@ export function evaluate(instrument: Instrument, answers: Answers, age?: number)
     progress: { answered: counted.length - open.length, of: counted.length },
     total: adds ? total : null,
     subtotals: subtotalsOf(instrument, answers),
-    possible: instrument.provisional?.(answers) ?? [...new Set(ends.map((score) => bandAt(instrument.bands, score)))],
+    possible: instrument.provisional?.(answers) ?? [
+      ...new Set(ends.map((score) => bandAt(instrument.bands, score))),
+    ],
     outcome: finished ? instrument.score({ answers, total, age }) : null,
   };
 }

@@ -70,7 +70,10 @@ export function usablePart(template: Template): Template {
       min: whole(item.min),
       max: whole(item.max),
       scored: item.scored && whole(item.max) !== null,
-      options: options?.filter(({ points }, place) => Number.isInteger(points) && options.findIndex((other) => other.points === points) === place),
+      options: options?.filter(
+        ({ points }, place) =>
+          Number.isInteger(points) && options.findIndex((other) => other.points === points) === place,
+      ),
     })),
     bands: template.bands.filter(({ min, max }) => Number.isInteger(min) && Number.isInteger(max)),
   };

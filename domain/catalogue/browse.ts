@@ -51,7 +51,7 @@ const comesInWidth = (product: Product, cm: number): boolean =>
 export function filterProducts(index: Indexed[], filters: Filters): Product[] {
   const { query = '', category, userKg, seatWidthCm, needsTags = [] } = filters;
   // A plural finds the singular too.
- const starts = searchWords(query).map((word) => ` ${word.replace(/(...)e?s$/, '$1')}`);
+  const starts = searchWords(query).map((word) => ` ${word.replace(/(...)e?s$/, '$1')}`);
   return index
     .filter(
       ({ product, words }) =>

@@ -15,7 +15,9 @@ const LONGEST_UNBROKEN = 24;
 parser.renderer.rules.text = (tokens, place) =>
   html`${(tokens[place]?.content ?? '')
     .split(/(\s+)/)
-    .map((word) => (word.length <= LONGEST_UNBROKEN && /\w-\w/.test(word) ? html`<span class="whole">${word}</span>` : word))}`.source;
+    .map((word) =>
+      word.length <= LONGEST_UNBROKEN && /\w-\w/.test(word) ? html`<span class="whole">${word}</span>` : word,
+    )}`.source;
 
 /** Backslashes are ordinary characters here, and a size such as 45*45*10 is not emphasis. */
 const protect = (text: string): string => text.replace(/\\/g, '\\\\').replace(/([\da-z])\*(?=\d)/gi, '$1\\*');

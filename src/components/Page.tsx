@@ -55,43 +55,43 @@ export function Page({
 
   return (
     <Portal.Host>
-      <View style={[styles.page, safe]}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.main, aside ? { maxWidth: WIDTHS[width] + 2 * gutter } : null]}
-        >
-          {hasHeader && (
-            <Column style={[column, styles.top, !isPhone && styles.roomyTop]}>
-              <PageHeader {...header} />
-              {toolbar}
-            </Column>
-          )}
-          {scroll ? (
-            <ScrollView
-              ref={scroller}
-              {...memory}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[content, styles.blocks]}
-            >
-              {children}
+      <KeyboardAvoidingView behavior="padding" style={[styles.page, safe]}>
+        {shell.banner}
+        <View style={styles.columns}>
+          <View style={[styles.main, aside ? { maxWidth: WIDTHS[width] + 2 * gutter } : null]}>
+            {hasHeader && (
+              <Column style={[column, styles.top, !isPhone && styles.roomyTop]}>
+                <PageHeader {...header} />
+                {toolbar}
+              </Column>
+            )}
+            {scroll ? (
+              <ScrollView
+                ref={scroller}
+                {...memory}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[content, styles.blocks]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <PageInsetContext value={content}>{children}</PageInsetContext>
+            )}
+            {footer && (
+              <View style={!isPhone && column}>
+                <Column style={[styles.footer, { paddingBottom: space.lg + insets.bottom }]}>{footer}</Column>
+              </View>
+            )}
+          </View>
+          {aside && (
+            <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>
+              {aside}
             </ScrollView>
-          ) : (
-            <PageInsetContext value={content}>{children}</PageInsetContext>
           )}
-          {footer && (
-            <View style={!isPhone && column}>
-              <Column style={[styles.footer, { paddingBottom: space.lg + insets.bottom }]}>{footer}</Column>
-            </View>
-          )}
-        </KeyboardAvoidingView>
-        {aside && (
-          <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>
-            {aside}
-          </ScrollView>
-        )}
+        </View>
         {tabBar}
-      </View>
+      </KeyboardAvoidingView>
     </Portal.Host>
   );
 }
@@ -106,7 +106,8 @@ export function PageBody({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.page },
+  page: { flex: 1, backgroundColor: colors.page },
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   main: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   top: { paddingTop: space.md, paddingBottom: space.sm },

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSize } from '@/lib/layout';
 import { colors } from '@/styles';
+import { ShellContext } from './page-context';
 
 type Props = {
   list: ReactNode;
@@ -13,10 +14,14 @@ type Props = {
 
 /** List beside detail on desktop; one or the other on smaller screens. */
 export function Split({ list, detail, placeholder }: Props): ReactNode {
+  const shell = use(ShellContext);
   if (useSize() !== 'desktop') return detail || list;
   return (
     <View style={styles.split}>
-      <View style={styles.list}>{list}</View>
+      <View style={styles.list}>
+        {/* Both panes are pages, and the banner is rendered once, in the detail pane. */}
+        <ShellContext value={{ ...shell, banner: undefined }}>{list}</ShellContext>
+      </View>
       <View style={styles.detail}>{detail || placeholder}</View>
     </View>
   );

@@ -1,8 +1,8 @@
 import { createContext, type ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
-/** What the navigator lends to every page. */
-export type Shell = { tabBar?: ReactNode; goBack: () => void };
+/** Elements and actions that the navigator provides to every page. */
+export type Shell = { banner?: ReactNode; tabBar?: ReactNode; goBack: () => void };
 
 export const ShellContext = createContext<Shell>({ goBack: () => undefined });
 

@@ -18,12 +18,16 @@ beforeEach(() => api.sql('DELETE FROM products'));
 
 test('a clinician gets no price fields, and a verified dealer gets both to the cent', async () => {
   const [{ id }] = await stock({ priceAud: 1249.95 });
-  const read = async (caller) => [(await caller.get('/products')).json().items[0], (await caller.get(`/products/${id}`)).json()];
+  const read = async (caller) => [
+    (await caller.get('/products')).json().items[0],
+    (await caller.get(`/products/${id}`)).json(),
+  ];
   for (const product of await read(clinician)) {
     expect(product.id).toBe(id);
     expect(Object.keys(product).join()).not.toMatch(/price/i);
   }
-  for (const product of await read(dealer)) expect(product).toMatchObject({ priceAud: 1249.95, priceNzd: null });
+  for (const product of await read(dealer))
+    expect(product).toMatchObject({ priceAud: 1249.95, priceNzd: null });
 });
 
 test('a reply with prices may not be kept by any HTTP cache', async () => {
@@ -35,8 +39,17 @@ test('a reply with prices may not be kept by any HTTP cache', async () => {
 
 test('nothing that a clinician can ask for changes when the prices do', async () => {
   await stock({ priceAud: 10 }, { priceAud: 500 }, { priceAud: 990 });
-  const queries = ['', '?sort=priceAud', '?sort=-price', '?maxPrice=100', '?priceAud=10', '?q=990', '?after=10'];
-  const replies = () => Promise.all(queries.map(async (query) => (await clinician.get(`/products${query}`)).body));
+  const queries = [
+    '',
+    '?sort=priceAud',
+    '?sort=-price',
+    '?maxPrice=100',
+    '?priceAud=10',
+    '?q=990',
+    '?after=10',
+  ];
+  const replies = () =>
+    Promise.all(queries.map(async (query) => (await clinician.get(`/products${query}`)).body));
   const before = await replies();
   await api.sql(`UPDATE products SET price_aud = 1000 - price_aud, updated_at = now() + interval '1 day'`);
   expect(await replies()).toEqual(before);
@@ -45,7 +58,9 @@ test('nothing that a clinician can ask for changes when the prices do', async ()
 test('specifications keep the order in which they were entered', async () => {
   const specs = { Warranty: '2 years', 'Rear wheels': '24"', Frame: '<b>Steel</b>', '3 sizes': 'Yes' };
   const [{ id }] = await stock({ specs });
-  expect(Object.entries((await clinician.get(`/products/${id}`)).json().specs)).toEqual(Object.entries(specs));
+  expect(Object.entries((await clinician.get(`/products/${id}`)).json().specs)).toEqual(
+    Object.entries(specs),
+  );
 });
 
 test('a deactivated product leaves the list and stays readable by id', async () => {

@@ -11,25 +11,47 @@ import { courseEdit, webinarEdit } from '../support/learning';
 const DAY_MS = 86_400_000;
 
 // The page stands in for its PDF, so that the stored file's words can be searched for.
-const api = await startApi({ pdf: { render: async (html) => Buffer.from(html.slice(html.indexOf('<body'))), close() {} } });
+const api = await startApi({
+  pdf: { render: async (html) => Buffer.from(html.slice(html.indexOf('<body'))), close() {} },
+});
 const save = (who, path, body) => accepted(who.put(path, { ...body, updatedAt: api.services.now() }));
 const askForDeletion = (who) => accepted(who.post('/me/deletion', { password: PASSWORD }));
-const exists = async ({ user }) => (await api.sql('SELECT 1 FROM users WHERE id = $1', [user.id])).length === 1;
+const exists = async ({ user }) =>
+  (await api.sql('SELECT 1 FROM users WHERE id = $1', [user.id])).length === 1;
 
 /** Uses every feature as a new user, and gives each id and word by which their data could be recognised. */
 async function userOfEverything() {
   const word = `Zq${randomUUID().slice(0, 8)}`;
-  const [clientId, assessmentId, reportId, dealerId, trialId, courseId, webinarId] = Array.from({ length: 7 }, () => randomUUID());
-  const [me, admin] = [await api.account({ name: `Robin ${word}`, registrationNo: word }), await api.account({ role: 'admin' })];
+  const [clientId, assessmentId, reportId, dealerId, trialId, courseId, webinarId] = Array.from(
+    { length: 7 },
+    () => randomUUID(),
+  );
+  const [me, admin] = [
+    await api.account({ name: `Robin ${word}`, registrationNo: word }),
+    await api.account({ role: 'admin' }),
+  ];
 
   await save(me, `/clients/${clientId}`, clientBody({ displayName: `Misspelt ${word}` }));
   await save(me, `/clients/${clientId}`, clientBody({ displayName: `Client ${word}` }));
-  for (const collection of COLLECTIONS) await save(me, `/${collection}/${randomUUID()}`, BODIES[collection](clientId));
+  for (const collection of COLLECTIONS)
+    await save(me, `/${collection}/${randomUUID()}`, BODIES[collection](clientId));
   await save(me, `/assessments/${assessmentId}`, bradenBody(clientId));
-  await save(me, `/reports/${reportId}`, reportBody(clientId, { assessmentIds: [assessmentId], justification: word }));
+  await save(
+    me,
+    `/reports/${reportId}`,
+    reportBody(clientId, { assessmentIds: [assessmentId], justification: word }),
+  );
   await accepted(me.post(`/reports/${reportId}/issue`));
 
-  await accepted(admin.put(`/admin/dealers/${dealerId}`, { name: `Dealer ${dealerId}`, region: 'AU-NSW', lat: -33.9, lng: 151.2, verified: true }));
+  await accepted(
+    admin.put(`/admin/dealers/${dealerId}`, {
+      name: `Dealer ${dealerId}`,
+      region: 'AU-NSW',
+      lat: -33.9,
+      lng: 151.2,
+      verified: true,
+    }),
+  );
   const staff = await api.account({ ...VERIFIED_DEALER, dealerId });
   await accepted(me.put(`/trial-requests/${trialId}`, { dealerId, clientId, message: word }));
   await accepted(staff.patch(`/trial-requests/${trialId}`, { status: 'acknowledged' }));
@@ -38,14 +60,20 @@ async function userOfEverything() {
 
   const course = courseEdit();
   await accepted(admin.put(`/admin/courses/${courseId}`, course));
-  for (const { id: lessonId } of course.lessons) await accepted(me.post(`/courses/${courseId}/progress`, { lessonId, done: true }));
+  for (const { id: lessonId } of course.lessons)
+    await accepted(me.post(`/courses/${courseId}/progress`, { lessonId, done: true }));
   await accepted(admin.put(`/admin/webinars/${webinarId}`, webinarEdit()));
   await accepted(me.put(`/webinars/${webinarId}/registration`));
 
   await accepted(me.put('/me/push-token', { token: word }));
   await accepted(api.anonymous.post('/auth/code', { email: me.user.email }));
   const [{ id: sessionId }] = (await accepted(me.get('/me/devices'))).items;
-  return { me, word, clientId, traces: [me.user.id, me.user.email, word, clientId, reportId, trialId, sessionId] };
+  return {
+    me,
+    word,
+    clientId,
+    traces: [me.user.id, me.user.email, word, clientId, reportId, trialId, sessionId],
+  };
 }
 
 /** Searches every row of every table in every schema, as PostgreSQL's own catalogue lists them. */
@@ -56,14 +84,20 @@ async function tablesHolding(traces) {
     WHERE relkind IN ('r', 'p', 'm') AND relnamespace::regnamespace::text NOT IN ('pg_catalog', 'information_schema')`);
   const holding = [];
   for (const { name } of tables) {
-    const rows = await api.sql(`SELECT 1 FROM ${name} AS one WHERE one::text ILIKE ANY($1) LIMIT 1`, [patterns]);
+    const rows = await api.sql(`SELECT 1 FROM ${name} AS one WHERE one::text ILIKE ANY($1) LIMIT 1`, [
+      patterns,
+    ]);
     if (rows.length > 0) holding.push(name);
   }
   return holding;
 }
 
 const tablesCitingUsers = async (condition = 'true') =>
-  (await api.sql(`SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint WHERE confrelid = 'users'::regclass AND ${condition}`)).map(({ name }) => name);
+  (
+    await api.sql(
+      `SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint WHERE confrelid = 'users'::regclass AND ${condition}`,
+    )
+  ).map(({ name }) => name);
 
 describe('erasure', () => {
   it('leaves nothing of a user in any table, the job queue included, once the grace period is over', async () => {
@@ -71,7 +105,11 @@ describe('erasure', () => {
     const bystanders = await tablesHolding(bystander.traces);
     // A new table of users' data fails here until `userOfEverything` puts something in it.
     expect(await tablesHolding(traces)).toEqual(
-      expect.arrayContaining([...(await tablesCitingUsers()), 'push_tokens', 'graphile_worker._private_jobs']),
+      expect.arrayContaining([
+        ...(await tablesCitingUsers()),
+        'push_tokens',
+        'graphile_worker._private_jobs',
+      ]),
     );
 
     await askForDeletion(me);
@@ -109,7 +147,12 @@ describe('erasure', () => {
 
   it('drops the user’s codes and waiting mail, but not mail to a similar address', async () => {
     const email = 'ann+ot@clinic.test';
-    const similar = ['joann+ot@clinic.test', 'jo.ann+ot@clinic.test', 'ann+ot@clinic.test.test', 'annot@clinic.test'];
+    const similar = [
+      'joann+ot@clinic.test',
+      'jo.ann+ot@clinic.test',
+      'ann+ot@clinic.test.test',
+      'annot@clinic.test',
+    ];
     const me = await api.account({ email });
     await accepted(api.anonymous.post('/auth/forgot', { email }));
     await api.runQueuedJobs();
@@ -119,7 +162,11 @@ describe('erasure', () => {
 
     await askForDeletion(me);
     for (const to of similar) await queueMail(api.services.db, { to, subject: 'Hello', text: '' });
-    await queueMail(api.services.db, { to: 'dealer@clinic.test', subject: 'Call', text: `Write to\n${email}.` });
+    await queueMail(api.services.db, {
+      to: 'dealer@clinic.test',
+      subject: 'Call',
+      text: `Write to\n${email}.`,
+    });
     expect(await eraseUser(api.services, me.user.id)).toBe(true);
     await api.runQueuedJobs();
     expect(api.mails.map(({ to }) => to).sort()).toEqual(similar.sort());
@@ -143,7 +190,9 @@ describe('the export', () => {
     const exported = JSON.parse(body);
 
     expect(headers['content-disposition']).toContain('attachment');
-    const sections = (await tablesCitingUsers("confdeltype = 'c'")).flatMap((table) => SECTIONS[table] ?? table);
+    const sections = (await tablesCitingUsers("confdeltype = 'c'")).flatMap(
+      (table) => SECTIONS[table] ?? table,
+    );
     expect([...sections, 'badges'].filter((section) => !exported[section]?.length)).toEqual([]);
     expect(exported.clients.find(({ id }) => id === clientId)).toMatchObject({
       displayName: `Client ${word}`,

@@ -8,14 +8,25 @@ import { aProduct } from '../support/products';
 const api = await startApi();
 const { db } = api.services;
 const admin = await api.account({ role: 'admin' });
-const [product] = await db.insert(products).values(aProduct({ priceAud: 1185 })).returning();
-const [dealer] = await db.insert(dealers).values({ name: 'Harbour Mobility', region: 'AU-NSW', lat: -33.8, lng: 151.2 }).returning();
+const [product] = await db
+  .insert(products)
+  .values(aProduct({ priceAud: 1185 }))
+  .returning();
+const [dealer] = await db
+  .insert(dealers)
+  .values({ name: 'Harbour Mobility', region: 'AU-NSW', lat: -33.8, lng: 151.2 })
+  .returning();
 
 const APPROVAL = { status: 'verified', dealerId: dealer.id };
 const REJECTION = { status: 'rejected', reason: 'The ABN belongs to <another> business.' };
 
 const applicant = (fields = {}) =>
-  api.account({ dealerStatus: 'pending', businessNumber: '34999000001', dealerAppliedAt: new Date(), ...fields });
+  api.account({
+    dealerStatus: 'pending',
+    businessNumber: '34999000001',
+    dealerAppliedAt: new Date(),
+    ...fields,
+  });
 const decide = ({ user }, decision) => admin.put(`/admin/dealer-requests/${user.id}`, decision);
 const priceFor = async (caller) => (await caller.get(`/products/${product.id}`)).json().priceAud;
 const profileOf = async (caller) => (await caller.get('/me')).json();
@@ -56,7 +67,10 @@ test('verification and revocation hold from the next request, on the same token'
   const person = await applicant();
   expect(await priceFor(person)).toBeUndefined();
 
-  expect((await decide(person, APPROVAL)).json()).toMatchObject({ status: 'verified', dealerName: dealer.name });
+  expect((await decide(person, APPROVAL)).json()).toMatchObject({
+    status: 'verified',
+    dealerName: dealer.name,
+  });
   expect(await priceFor(person)).toBe(1185);
   expect(await profileOf(person)).toMatchObject({ role: 'dealer', dealerId: dealer.id });
   expect((await person.get(`/dealers/${dealer.id}`)).json().takesRequests).toBe(true);
@@ -64,9 +78,16 @@ test('verification and revocation hold from the next request, on the same token'
   await decide(person, REJECTION);
   expect(await priceFor(person)).toBeUndefined();
   expect((await person.get('/products/price-list.csv')).statusCode).toBe(403);
-  expect(await profileOf(person)).toMatchObject({ role: 'clinician', dealerStatus: 'rejected', dealerId: null });
+  expect(await profileOf(person)).toMatchObject({
+    role: 'clinician',
+    dealerStatus: 'rejected',
+    dealerId: null,
+  });
   expect(await tracesOf(person)).toEqual({
-    mails: [expect.stringContaining('https://plumbline.test/catalogue'), expect.stringContaining(REJECTION.reason)],
+    mails: [
+      expect.stringContaining('https://plumbline.test/catalogue'),
+      expect.stringContaining(REJECTION.reason),
+    ],
     notices: ['Your dealer account is verified', 'Your dealer access has ended'],
     log: ['Verified a dealer', 'Revoked a dealer'],
   });
@@ -77,7 +98,9 @@ test('a rejection needs a reason, which the applicant is told', async () => {
   expect((await decide(person, { status: 'rejected', reason: ' ' })).json().fields).toHaveProperty('reason');
   await decide(person, REJECTION);
   expect((await profileOf(person)).dealerReason).toBe(REJECTION.reason);
-  expect((await tracesOf(person)).mails).toEqual([expect.stringMatching(/not approved.*<another> business/s)]);
+  expect((await tracesOf(person)).mails).toEqual([
+    expect.stringMatching(/not approved.*<another> business/s),
+  ]);
 });
 
 test('a decision sent three times at once is made, mailed and logged once', async () => {
@@ -106,7 +129,9 @@ test('a link that is left out stays, and null removes it', async () => {
 
 test('an approval is refused for an unknown dealer, a changed number or someone who never applied', async () => {
   const person = await applicant();
-  expect((await decide(person, { ...APPROVAL, dealerId: randomUUID() })).json().fields).toHaveProperty('dealerId');
+  expect((await decide(person, { ...APPROVAL, dealerId: randomUUID() })).json().fields).toHaveProperty(
+    'dealerId',
+  );
   expect((await decide(person, { ...APPROVAL, businessNumber: '15999000002' })).statusCode).toBe(409);
   expect((await decide(await api.account(), APPROVAL)).statusCode).toBe(404);
   expect((await profileOf(person)).dealerStatus).toBe('pending');

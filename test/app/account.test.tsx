@@ -24,8 +24,24 @@ jest.mock('expo-notifications', () => ({
 jest.mock('@/lib/documents/print', () => ({ printPaper: jest.fn(async () => new Uint8Array(1)) }));
 jest.mock('@/lib/documents/share', () => ({ shareFile: jest.fn() }));
 
-const notice = (title) => ({ id: title, topic: 'update', title, body: 'News.', link: '/cpd', sentAt: '2026-06-01T00:00:00Z', readAt: null });
-const webinar = (id, registered) => ({ id, title: id, registered, status: 'scheduled', startsAt: '2099-03-10T01:30:00Z', durationMin: 60, active: true });
+const notice = (title) => ({
+  id: title,
+  topic: 'update',
+  title,
+  body: 'News.',
+  link: '/cpd',
+  sentAt: '2026-06-01T00:00:00Z',
+  readAt: null,
+});
+const webinar = (id, registered) => ({
+  id,
+  title: id,
+  registered,
+  status: 'scheduled',
+  startsAt: '2099-03-10T01:30:00Z',
+  durationMin: 60,
+  active: true,
+});
 
 function phoneWithInbox(push, granted?) {
   jest.clearAllMocks();
@@ -34,10 +50,18 @@ function phoneWithInbox(push, granted?) {
   const [items, tokens] = [[notice('New cushions')], []];
   const unread = () => items.filter(({ readAt }) => !readAt);
   phone.api.route('GET', '/notifications', () => ({ items, next: null }));
-  phone.api.route('GET', '/notifications/unread', () => ({ count: unread().length, newest: unread()[0] ?? null }));
-  phone.api.route('POST', '/notifications/:id/read', () => Object.assign(items[0], { readAt: items[0].sentAt }));
+  phone.api.route('GET', '/notifications/unread', () => ({
+    count: unread().length,
+    newest: unread()[0] ?? null,
+  }));
+  phone.api.route('POST', '/notifications/:id/read', () =>
+    Object.assign(items[0], { readAt: items[0].sentAt }),
+  );
   phone.api.route('PUT', '/me/push-token', ({ body }) => void tokens.push(body.token));
-  phone.api.route('GET', '/webinars', () => ({ items: [webinar('Mine', true), webinar('Other', false)], next: null }));
+  phone.api.route('GET', '/webinars', () => ({
+    items: [webinar('Mine', true), webinar('Other', false)],
+    next: null,
+  }));
   return { ...phone, items, tokens };
 }
 
@@ -60,7 +84,11 @@ test('the local gateway schedules reminders for registered webinars until the to
   const phone = phoneWithInbox(createLocalGateway(alerts), true);
   await phone.launchSignedIn();
   await waitFor(() => expect(phone.tokens).toHaveLength(1));
-  expect(scheduleNotificationAsync.mock.calls.slice(-2).map(([{ content, trigger }]) => [content.title, trigger.date.toISOString()])).toEqual([
+  expect(
+    scheduleNotificationAsync.mock.calls
+      .slice(-2)
+      .map(([{ content, trigger }]) => [content.title, trigger.date.toISOString()]),
+  ).toEqual([
     ['Mine', '2099-03-09T01:30:00.000Z'],
     ['Mine', '2099-03-10T01:15:00.000Z'],
   ]);
@@ -73,7 +101,11 @@ test('the local gateway schedules reminders for registered webinars until the to
 });
 
 test('a pushed message shows in the open app', async () => {
-  const gateway = { register: async () => 'token', setTopics: jest.fn(async () => {}), onReceive: jest.fn(() => () => {}) };
+  const gateway = {
+    register: async () => 'token',
+    setTopics: jest.fn(async () => {}),
+    onReceive: jest.fn(() => () => {}),
+  };
   const phone = phoneWithInbox(gateway);
   await phone.launchSignedIn();
   await screen.findByRole('button', { name: 'Notifications, 1 unread' });
@@ -94,7 +126,9 @@ test('a phone logs CPD and prints its summary offline, and a deletion request th
   await press('Save');
   expect(await screen.findByText('17.5 hours to go')).toBeTruthy();
   await press('Summary PDF');
-  await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ type: 'application/pdf' })));
+  await waitFor(() =>
+    expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ type: 'application/pdf' })),
+  );
   expect(printPaper.mock.lastCall[0].body.source).toContain('Sling clinic');
 
   await phone.setOnline(true);

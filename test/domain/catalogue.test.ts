@@ -8,7 +8,13 @@ import { aProduct } from '../support/products';
 const PRODUCTS = [
   aProduct({ name: 'Tōtara chair', sku: 'SEA-206', category: 'seating', maxUserKg: 180, priceAud: 900 }),
   aProduct({ name: 'Wren', seatWidthCm: 41, seatSizes: [{ widthCm: 51 }], priceAud: 80.5, priceNzd: 99 }),
-  aProduct({ name: 'Boot', maxUserKg: null, seatWidthCm: null, needsTags: ['heel_offloading'], priceNzd: 10 }),
+  aProduct({
+    name: 'Boot',
+    maxUserKg: null,
+    seatWidthCm: null,
+    needsTags: ['heel_offloading'],
+    priceNzd: 10,
+  }),
 ];
 
 describe('filters', () => {
@@ -32,10 +38,16 @@ describe('filters', () => {
   });
 
   test('a short word is not found inside another, but "chair" still finds a wheelchair', () => {
-    const both = indexProducts([aProduct({ name: 'Folding wheelchair' }), aProduct({ name: 'Air heel boot' })]);
+    const both = indexProducts([
+      aProduct({ name: 'Folding wheelchair' }),
+      aProduct({ name: 'Air heel boot' }),
+    ]);
     const found = (query) => filterProducts(both, { query }).map(({ name }) => name);
     expect(['air', 'heel', 'chair', 'wheelchairs'].map(found)).toEqual([
-      ['Air heel boot'], ['Air heel boot'], ['Folding wheelchair'], ['Folding wheelchair'],
+      ['Air heel boot'],
+      ['Air heel boot'],
+      ['Folding wheelchair'],
+      ['Folding wheelchair'],
     ]);
   });
 });
@@ -61,12 +73,15 @@ describe('money', () => {
   });
 
   test.each([0, -1, 10.005, 1_000_000, '12'])('%j is not a price', (priceAud) => {
-    expect(productEditSchema.safeParse({ ...aProduct(), priceAud }).error.issues[0].path).toEqual(['priceAud']);
+    expect(productEditSchema.safeParse({ ...aProduct(), priceAud }).error.issues[0].path).toEqual([
+      'priceAud',
+    ]);
   });
 });
 
 test('the editor refuses a minimum weight above the maximum, and a picture on another host', () => {
-  const refused = (fields) => productEditSchema.safeParse({ ...aProduct(), ...fields }).error.issues[0].path[0];
+  const refused = (fields) =>
+    productEditSchema.safeParse({ ...aProduct(), ...fields }).error.issues[0].path[0];
   expect(refused({ minUserKg: 121 })).toBe('minUserKg');
   expect(refused({ imageUrls: ['https://pictures.test/chair.png'] })).toBe('imageUrls');
 });

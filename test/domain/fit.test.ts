@@ -97,7 +97,11 @@ test.each([
 
 describe('several sizes', () => {
   test('the size that fits is chosen and named', () => {
-    const seatSizes = [{ widthCm: 51, depthCm: 43 }, { widthCm: 48, depthCm: 43 }, { widthCm: 44, depthCm: 44 }];
+    const seatSizes = [
+      { widthCm: 51, depthCm: 43 },
+      { widthCm: 48, depthCm: 43 },
+      { widthCm: 44, depthCm: 44 },
+    ];
     expect(fit({ seatWidthCm: 41, seatSizes })).toMatchObject({ verdict: 'fits', size: seatSizes[2] });
   });
 
@@ -122,7 +126,11 @@ test('a product rated below the recorded weight is never offered, whatever the c
   fc.assert(
     fc.property(tenths(1, 300), tenths(0.1, 50), chips, (maxUserKg, over, changed) => {
       const matches = matchProducts([aProduct({ maxUserKg })], { ...changed, recordedKg: maxUserKg + over });
-      expect(matches).toMatchObject({ suited: [], otherNeeds: [], excluded: [{ fit: { verdict: 'excluded' } }] });
+      expect(matches).toMatchObject({
+        suited: [],
+        otherNeeds: [],
+        excluded: [{ fit: { verdict: 'excluded' } }],
+      });
     }),
   );
 });
@@ -135,7 +143,14 @@ test('products are grouped by need, and ranked by needs met and then by verdict'
     aProduct({ name: 'Powered', needsTags: ['powered_mobility'] }),
     aProduct({ name: 'Weak', maxUserKg: 80 }),
   ];
-  const { suited, otherNeeds, excluded } = matchProducts(products, { ...PERSON, needsTags: ['self_propel', 'transportable'] });
+  const { suited, otherNeeds, excluded } = matchProducts(products, {
+    ...PERSON,
+    needsTags: ['self_propel', 'transportable'],
+  });
   const names = (listings) => sortListings(listings, 'best', 'AUD').map(({ product }) => product.name);
-  expect([suited, otherNeeds, excluded].map(names)).toEqual([['Both', 'Plain', 'Tight'], ['Powered'], ['Weak']]);
+  expect([suited, otherNeeds, excluded].map(names)).toEqual([
+    ['Both', 'Plain', 'Tight'],
+    ['Powered'],
+    ['Weak'],
+  ]);
 });

@@ -1,11 +1,31 @@
 import { bradenBody } from '../support/bodies';
 import { newAccount, openAs, sampleAccount } from './support/accounts';
-import { addClient, answer, complete, finalScore, option, runningScore, section, store } from './support/assessing';
+import {
+  addClient,
+  answer,
+  complete,
+  finalScore,
+  option,
+  runningScore,
+  section,
+  store,
+} from './support/assessing';
 import { atPhoneAndDesktop, button, expect, field, SIZES, test } from './support/test';
 
-const LOWEST_BRADEN = { 'Sensory perception': 'Completely limited', Moisture: 'Constantly moist', Activity: 'Bedfast', Mobility: 'Completely immobile', Nutrition: 'Very poor', 'Friction and shear': 'Problem' };
+const LOWEST_BRADEN = {
+  'Sensory perception': 'Completely limited',
+  Moisture: 'Constantly moist',
+  Activity: 'Bedfast',
+  Mobility: 'Completely immobile',
+  Nutrition: 'Very poor',
+  'Friction and shear': 'Problem',
+};
 
-const pick = (page, name) => page.getByRole('dialog').getByRole('button', { name: new RegExp(`^(\\w\\w )?${name}`) }).click();
+const pick = (page, name) =>
+  page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^(\\w\\w )?${name}`) })
+    .click();
 
 async function start(page, ...choices) {
   await button(page, 'New assessment').first().click();
@@ -14,13 +34,18 @@ async function start(page, ...choices) {
 }
 
 atPhoneAndDesktop(() => {
-  test('Acceptance check 3: a quick BMI of 170 cm and 70 kg is 24.2, healthy, and is saved only on request', async ({ page }) => {
+  test('Acceptance check 3: a quick BMI of 170 cm and 70 kg is 24.2, healthy, and is saved only on request', async ({
+    page,
+  }) => {
     const account = await newAccount();
     await addClient(account);
     await openAs(page, account, '/tools');
     await button(page, 'Quick BMI').click();
 
-    for (const [height, weight, error] of [['1.70', '70', '50 to 250 cm'], ['170', '7,2,5', '2 to 350 kg']]) {
+    for (const [height, weight, error] of [
+      ['1.70', '70', '50 to 250 cm'],
+      ['170', '7,2,5', '2 to 350 kg'],
+    ]) {
       await field(page, 'Height').fill(height);
       await field(page, 'Weight').fill(weight);
       await expect(page.getByRole('alert')).toContainText(error);
@@ -43,18 +68,24 @@ atPhoneAndDesktop(() => {
     await button(page, 'Save to a client').click();
     await pick(page, 'Hemi Sample');
     await expect(button(page, 'Generate report')).toBeVisible();
-    await expect.poll(async () => (await account.get('/measurements')).items).toMatchObject([{ heightCm: 170, weightKg: 70 }]);
+    await expect
+      .poll(async () => (await account.get('/measurements')).items)
+      .toMatchObject([{ heightCm: 170, weightKg: 70 }]);
     await button(page, 'Back').click();
     await button(page, 'Quick BMI').click();
     await expect(field(page, 'Height')).toHaveValue('');
   });
 
-  test('Acceptance check 4: the lowest Braden takes nine taps, scores 6, very high, and joins the timeline', async ({ page }) => {
+  test('Acceptance check 4: the lowest Braden takes nine taps, scores 6, very high, and joins the timeline', async ({
+    page,
+  }) => {
     const account = await newAccount();
     const client = await addClient(account);
     await store(account, 'assessments', bradenBody(client.id));
     await openAs(page, account, `/clients/${client.id}`);
-    await page.evaluate(() => addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true));
+    await page.evaluate(() =>
+      addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
+    );
 
     await start(page, 'Braden');
     await expect(option(page, 'Activity', 'Chairfast')).toContainText('Last time');
@@ -74,9 +105,14 @@ atPhoneAndDesktop(() => {
     await expect(page.getByRole('button', { name: /^Braden 6 Today.*Very high/ })).toBeVisible();
   });
 
-  test('Acceptance check 5: FIM completes only with all 18 items, and a draft outlives a restart for its own client alone', async ({ page }) => {
+  test('Acceptance check 5: FIM completes only with all 18 items, and a draft outlives a restart for its own client alone', async ({
+    page,
+  }) => {
     const account = await newAccount();
-    const [first, second] = await Promise.all([addClient(account), addClient(account, { displayName: 'Other Person' })]);
+    const [first, second] = await Promise.all([
+      addClient(account),
+      addClient(account, { displayName: 'Other Person' }),
+    ]);
     await openAs(page, account, `/assess/fim?clientId=${first.id}`);
     await answer(page, { Eating: 'Complete independence' });
     await page.keyboard.type('4444444444');
@@ -84,7 +120,10 @@ atPhoneAndDesktop(() => {
     await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 
     await page.goto('/tools');
-    for (const [client, progress] of [[second, /^0so far0 of 18/], [first, /^47so far11 of 18/]]) {
+    for (const [client, progress] of [
+      [second, /^0so far0 of 18/],
+      [first, /^47so far11 of 18/],
+    ]) {
       await button(page, 'FIM for client').click();
       await pick(page, client.displayName);
       await expect(runningScore(page)).toContainText(progress);
@@ -102,11 +141,16 @@ atPhoneAndDesktop(() => {
     await expect(finalScore(page)).toHaveText('82of 126');
     await expect(page.getByText('53 of 91')).toBeVisible();
     await expect(page.getByText('Stairs: not testable, scored 1.')).toBeVisible();
-    await expect.poll(async () => (await account.get('/assessments')).items).toMatchObject([{ clientId: first.id, score: 82, status: 'complete' }]);
+    await expect
+      .poll(async () => (await account.get('/assessments')).items)
+      .toMatchObject([{ clientId: first.id, score: 82, status: 'complete' }]);
   });
 });
 
-test('all six tools, completed on a phone, are on the timeline in a second browser', async ({ page, anotherDevice }) => {
+test('all six tools, completed on a phone, are on the timeline in a second browser', async ({
+  page,
+  anotherDevice,
+}) => {
   const account = await newAccount();
   const client = await addClient(account, { sex: 'female', dob: '1930-03-01' });
   await page.setViewportSize(SIZES.phone);
@@ -155,7 +199,8 @@ test('all six tools, completed on a phone, are on the timeline in a second brows
   await button(page, 'Mark all normal').click();
   await expect(page.getByRole('alert')).toContainText('Mark its site');
   await button(page, 'Left heel: Normal skin').click();
-  for (const name of ['Pressure injury', 'Stage 2']) await page.getByRole('dialog').getByRole('radio', { name }).click();
+  for (const name of ['Pressure injury', 'Stage 2'])
+    await page.getByRole('dialog').getByRole('radio', { name }).click();
   await button(page, 'Done').click();
   await page.getByRole('tab', { name: 'List' }).click();
   await expect(button(page, 'Left heel Pressure injury, stage 2')).toBeVisible();
@@ -166,23 +211,42 @@ test('all six tools, completed on a phone, are on the timeline in a second brows
   await keyboard.type('1114111111');
   await finish(/^12of 65.*Priority seating review/);
 
-  await expect.poll(async () => (await account.get('/assessments')).items.map(({ status }) => status)).toEqual(Array(6).fill('complete'));
+  await expect
+    .poll(async () => (await account.get('/assessments')).items.map(({ status }) => status))
+    .toEqual(Array(6).fill('complete'));
   const other = await anotherDevice();
   await openAs(other, account, `/clients/${client.id}?tab=assessments`);
-  for (const name of [/^BMI 19\.0 Today/, /^Waterlow 13 Today/, /^FIM 90 Today/, /^Braden 18 3 Apr 2025/, /^Purpose T Today/, /^Seating screen 12 Today/])
+  for (const name of [
+    /^BMI 19\.0 Today/,
+    /^Waterlow 13 Today/,
+    /^FIM 90 Today/,
+    /^Braden 18 3 Apr 2025/,
+    /^Purpose T Today/,
+    /^Seating screen 12 Today/,
+  ])
     await expect(other.getByRole('button', { name })).toBeVisible();
 });
 
-test('a Braden is done by keyboard alone, then given a review date, revised as a copy and deleted', async ({ page }) => {
+test('a Braden is done by keyboard alone, then given a review date, revised as a copy and deleted', async ({
+  page,
+}) => {
   const account = await newAccount();
   const client = await addClient(account);
   await openAs(page, account, `/clients/${client.id}`);
   const { keyboard } = page;
-  for (const target of [button(page, 'New assessment').first(), page.getByRole('button', { name: /^Braden/ })]) {
-    await expect.poll(async () => {
-      await keyboard.press('Tab');
-      return target.evaluate((element) => element === document.activeElement);
-    }, { intervals: [0] }).toBe(true);
+  for (const target of [
+    button(page, 'New assessment').first(),
+    page.getByRole('button', { name: /^Braden/ }),
+  ]) {
+    await expect
+      .poll(
+        async () => {
+          await keyboard.press('Tab');
+          return target.evaluate((element) => element === document.activeElement);
+        },
+        { intervals: [0] },
+      )
+      .toBe(true);
     await keyboard.press('Enter');
   }
   await expect(runningScore(page)).toBeVisible();
@@ -196,7 +260,9 @@ test('a Braden is done by keyboard alone, then given a review date, revised as a
   await button(page, 'Change the review date').click();
   await field(page, 'Date').fill('1/2/2099');
   await keyboard.press('Enter');
-  await expect.poll(async () => Object.values((await account.get(`/clients/${client.id}`)).reviewDates ?? {})).toEqual(['2099-02-01']);
+  await expect
+    .poll(async () => Object.values((await account.get(`/clients/${client.id}`)).reviewDates ?? {}))
+    .toEqual(['2099-02-01']);
 
   await button(page, 'More actions').click();
   await pick(page, 'Duplicate to revise');
@@ -214,7 +280,9 @@ test('a Braden is done by keyboard alone, then given a review date, revised as a
   await expect.poll(async () => (await account.get('/assessments')).items).toMatchObject([{ score: 12 }]);
 });
 
-test('a template is built and used, and its result stays the same after it is edited and deleted', async ({ page }) => {
+test('a template is built and used, and its result stays the same after it is edited and deleted', async ({
+  page,
+}) => {
   const account = await newAccount();
   await addClient(account);
   await openAs(page, account, '/tools');
@@ -225,7 +293,12 @@ test('a template is built and used, and its result stays the same after it is ed
 
   await button(page, 'New template').click();
   await field(page, 'Title').fill('Chair check');
-  await fill('Item 1', { Question: 'Sliding', 'Option 1': 'Never', 'Option 2': 'Daily', 'Points for option 2': '3' });
+  await fill('Item 1', {
+    Question: 'Sliding',
+    'Option 1': 'Never',
+    'Option 2': 'Daily',
+    'Points for option 2': '3',
+  });
   await button(page, 'Add a number').click();
   await fill('Item 2', { Question: 'Pain', Highest: '10' });
   await group('Item 2').getByRole('switch').click();
@@ -270,10 +343,14 @@ test('a template is built and used, and its result stays the same after it is ed
 
   await page.goto(result);
   await expect(finalScore(page)).toContainText(/^7of 13.*Moderate/);
-  for (const kept of ['Pain', 'Daily', 'Sit <2 h & eat']) await expect(page.getByText(kept, { exact: true })).toBeVisible();
+  for (const kept of ['Pain', 'Daily', 'Sit <2 h & eat'])
+    await expect(page.getByText(kept, { exact: true })).toBeVisible();
 });
 
-test('licensed wording that an admin loads reaches a clinician, and stays when the server cannot be reached', async ({ page, anotherDevice }) => {
+test('licensed wording that an admin loads reaches a clinician, and stays when the server cannot be reached', async ({
+  page,
+  anotherDevice,
+}) => {
   const descriptor = `Licensed descriptor ${Date.now()}`;
   const admin = await anotherDevice();
   await openAs(admin, await sampleAccount('admin'), '/admin/wording');

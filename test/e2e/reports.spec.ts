@@ -1,6 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { pdfPages, pdfText } from '../support/pdf';
-import { AWKWARD_LINE, BRADEN, CLIENT, completed, putClient, putNew, WATERLOW } from '../support/report-cases';
+import {
+  AWKWARD_LINE,
+  BRADEN,
+  CLIENT,
+  completed,
+  putClient,
+  putNew,
+  WATERLOW,
+} from '../support/report-cases';
 import { newAccount, openAs } from './support/accounts';
 import { button, expect, field, SIZES, test } from './support/test';
 
@@ -21,7 +29,10 @@ async function caseload() {
   return { account, mere };
 }
 
-test('Acceptance check 6: a Waterlow becomes a report, whose PDF downloads and which appears under Reports', async ({ page, anotherDevice }) => {
+test('Acceptance check 6: a Waterlow becomes a report, whose PDF downloads and which appears under Reports', async ({
+  page,
+  anotherDevice,
+}) => {
   const { account, mere } = await caseload();
   await page.setViewportSize(SIZES.phone);
   await openAs(page, account, `/assessments/${mere.assessmentIds[0]}`);
@@ -34,13 +45,19 @@ test('Acceptance check 6: a Waterlow becomes a report, whose PDF downloads and w
     await page.route('**/issue', (route) => route.fulfill({ status: 503, json }), { times: 1 });
     await button(page, 'Export PDF').click();
     await expect(page.getByRole('alert')).toContainText(`Your draft is kept${json.message}`);
-    expect((await account.get('/reports')).items).toMatchObject([{ status: 'draft', justification: AWKWARD_LINE }]);
+    expect((await account.get('/reports')).items).toMatchObject([
+      { status: 'draft', justification: AWKWARD_LINE },
+    ]);
   });
 
   const pdf = await downloadFrom(page, button(page, 'Export PDF'));
   expect(pdf.name).toMatch(/^Mere Ōtaki - Clinical report - .*\.pdf$/);
   const pages = await pdfPages(pdf.bytes);
-  pages.forEach((text, place) => expect(text).toContain(`Mere Ōtaki · born 1 Mar 1948 · Confidential Page ${place + 1} of ${pages.length}`));
+  pages.forEach((text, place) =>
+    expect(text).toContain(
+      `Mere Ōtaki · born 1 Mar 1948 · Confidential Page ${place + 1} of ${pages.length}`,
+    ),
+  );
   expect(pages[0]).toContain('Waterlow 23 Nov 2026 20 points Very high risk');
   expect(pages.join(' ')).toContain(AWKWARD_LINE);
   expect(pages.join(' ')).not.toMatch(/DRAFT|Bruno|Export PDF/);
@@ -72,11 +89,16 @@ test('Acceptance check 6: a Waterlow becomes a report, whose PDF downloads and w
     await button(desk, 'Delete report').click();
     await button(desk, 'Delete').click();
     await expect(desk.getByRole('heading', { name: 'Issued report' })).toBeVisible();
-    await expect.poll(async () => (await account.get('/reports')).items).toMatchObject([{ status: 'issued', conflict: false }]);
+    await expect
+      .poll(async () => (await account.get('/reports')).items)
+      .toMatchObject([{ status: 'issued', conflict: false }]);
   });
 });
 
-test('a draft saves and previews as it is typed, takes a product, and carries nothing to another client', async ({ page, context }) => {
+test('a draft saves and previews as it is typed, takes a product, and carries nothing to another client', async ({
+  page,
+  context,
+}) => {
   const { account } = await caseload();
   const [product] = (await account.get('/products')).items;
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -94,7 +116,9 @@ test('a draft saves and previews as it is typed, takes a product, and carries no
   await expect(preview(page)).not.toContainText('Options considered');
   await expect(page.getByText('1 of 8 written.')).toBeVisible();
   await button(page, 'Copy Function').click();
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/Waterlow, 23 Nov 2026: 20 points[^]*\n\nMere slides$/);
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Waterlow, 23 Nov 2026: 20 points[^]*\n\nMere slides$/);
 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await page.goto(`/catalogue/${product.id}`);
@@ -107,14 +131,21 @@ test('a draft saves and previews as it is typed, takes a product, and carries no
   await page.getByRole('button', { name: /^Bruno/ }).click();
   await expect(preview(page)).toContainText('Bruno Elsewhere');
   await expect(preview(page)).toContainText(product.name);
-  for (const place of [page.locator('body'), preview(page)]) await expect(place).not.toContainText(/Mere|Waterlow/);
+  for (const place of [page.locator('body'), preview(page)])
+    await expect(place).not.toContainText(/Mere|Waterlow/);
   await expect(justification(page)).not.toHaveValue(/slides/);
   await expect.poll(async () => (await account.get('/reports')).items).toHaveLength(2);
 });
 
-test('offline, Export prints the report alone, and the client’s whole record exports later', async ({ page, context }) => {
+test('offline, Export prints the report alone, and the client’s whole record exports later', async ({
+  page,
+  context,
+}) => {
   const { account, mere } = await caseload();
-  const { id } = await putNew(account, 'reports', { ...mere, justification: 'Written at the kitchen table.' });
+  const { id } = await putNew(account, 'reports', {
+    ...mere,
+    justification: 'Written at the kitchen table.',
+  });
   const printed = [];
   await context.exposeFunction('notePrinted', (text) => printed.push(text));
   await context.addInitScript(() => (window.print = () => top.notePrinted(document.body.textContent)));

@@ -60,7 +60,15 @@ export async function leafletPdf({ title, subtitle, intro, pictures = [], rows }
     const room = WIDTH - 2 * MARGIN;
     page.drawRectangle({ x: MARGIN, y, width: room, height: PICTURE, color: paint(colors.tealMist) });
     for (const [place, picture] of pictures.entries()) {
-      const image = await pdf.embedJpg(new Uint8Array(await sharp(picture).flatten({ background: colors.tealMist }).resize(480).jpeg({ quality: 88 }).toBuffer()));
+      const image = await pdf.embedJpg(
+        new Uint8Array(
+          await sharp(picture)
+            .flatten({ background: colors.tealMist })
+            .resize(480)
+            .jpeg({ quality: 88 })
+            .toBuffer(),
+        ),
+      );
       const x = MARGIN + (room * (place + 0.5)) / pictures.length - PICTURE / 2;
       page.drawImage(image, { x, y, width: PICTURE, height: PICTURE });
     }

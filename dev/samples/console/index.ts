@@ -15,16 +15,14 @@ const CHANGES: [hoursAgo: number, action: string, subject: string][] = [
 /** A past for the admin console, and someone in its deletion queue. */
 export const adminConsole: SampleSet = {
   async add({ services: { db, now }, as: { admin } }) {
-    await db
-      .insert(auditLog)
-      .values(
-        CHANGES.map(([hoursAgo, action, subject]) => ({
-          adminId: admin.user.id,
-          action,
-          subject,
-          at: subHours(now(), hoursAgo),
-        })),
-      );
+    await db.insert(auditLog).values(
+      CHANGES.map(([hoursAgo, action, subject]) => ({
+        adminId: admin.user.id,
+        action,
+        subject,
+        at: subHours(now(), hoursAgo),
+      })),
+    );
     await db.insert(users).values({
       email: 'leaving@plumbline.test',
       passwordHash: admin.user.passwordHash,

@@ -78,7 +78,13 @@ async function addNotices({
   );
   for (const { minutesAgo, link, ...words } of ANNOUNCEMENTS) {
     const [id, sentAt] = [randomUUID(), subMinutes(now(), minutesAgo)];
-    const recipients = await notify(db, logins, { ...words, key: `announcement:${id}`, topic: 'update', link, sentAt });
+    const recipients = await notify(db, logins, {
+      ...words,
+      key: `announcement:${id}`,
+      topic: 'update',
+      link,
+      sentAt,
+    });
     const audience = audienceSchema.parse({ group: 'everyone' });
     await db.insert(announcements).values({ ...words, id, sentAt, recipients, audience });
   }

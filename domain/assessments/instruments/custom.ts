@@ -39,7 +39,12 @@ function customBands({ bands, higherIsBetter }: Template): Band[] {
     .sort((a, b) => a.min - b.min)
     .map((band, place) => {
       const severity = (higherIsBetter ? last - place : place) / last;
-      return { ...band, key: band.label, short: SHORT_BAND_NAMES.get(band.label), tone: TONES[Math.round(severity * (TONES.length - 1))] ?? 'brand' };
+      return {
+        ...band,
+        key: band.label,
+        short: SHORT_BAND_NAMES.get(band.label),
+        tone: TONES[Math.round(severity * (TONES.length - 1))] ?? 'brand',
+      };
     });
 }
 

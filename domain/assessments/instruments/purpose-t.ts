@@ -69,11 +69,7 @@ export const purposeT: Instrument = {
     const screened = SCREENING.every((item) => isAnswered(item, answers));
     if (screened && !anyFlagged(SCREENING, answers) && anyFlagged(STEP_TWO_FIELDS, answers))
       return { screen_judgement: 'Screening is clear, but step 2 holds findings. Change one or the other.' };
-    if (
-      reportsInjury(answers) &&
-      isAnswered(SKIN_ITEM, answers) &&
-      !hasInjury(answers)
-    )
+    if (reportsInjury(answers) && isAnswered(SKIN_ITEM, answers) && !hasInjury(answers))
       return {
         [SKIN_ITEM.key]: 'Screening reports a pressure injury. Mark its site, or change the screening.',
       };

@@ -14,5 +14,7 @@ const SHORT_NAMES = ['Few concerns', 'Plan review', 'Priority review'];
 
 /** By label, so that a copy keeps a short name only for as long as it keeps the band's own. */
 export const SHORT_BAND_NAMES = new Map(
-  [...STARTER_TEMPLATES.values()].flatMap(({ bands }) => bands.map(({ label }, place) => [label, SHORT_NAMES[place]] as const)),
+  [...STARTER_TEMPLATES.values()].flatMap(({ bands }) =>
+    bands.map(({ label }, place) => [label, SHORT_NAMES[place]] as const),
+  ),
 );

@@ -27,15 +27,13 @@ export async function startSession(services: Services, user: UserRow, userAgent 
   const sid = randomUUID();
   const refreshToken = randomBytes(32).toString('base64url');
   await inTransaction(services.db, async (tx) => {
-    await tx
-      .insert(sessions)
-      .values({
-        id: sid,
-        userId: user.id,
-        userAgent: userAgent.slice(0, 300),
-        createdAt: now,
-        refreshedAt: now,
-      });
+    await tx.insert(sessions).values({
+      id: sid,
+      userId: user.id,
+      userAgent: userAgent.slice(0, 300),
+      createdAt: now,
+      refreshedAt: now,
+    });
     await tx
       .insert(refreshTokens)
       .values({ hash: tokenHash(services, refreshToken), sessionId: sid, generation: 0 });

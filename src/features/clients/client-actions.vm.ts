@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '@/components/ActionMenu';
 import { toast } from '@/components/toast';
 import { useRecordWriter } from '@/lib/sync';
+import { useClientExport } from '../reports/client-export.vm';
 import type { Client } from './client-list.vm';
 
 type ClientActions = { archiveOrRestore: MenuAction; exports: MenuAction[] };
@@ -10,6 +11,7 @@ type ClientActions = { archiveOrRestore: MenuAction; exports: MenuAction[] };
 export function useClientActions(client: Client): ClientActions {
   const { t } = useTranslation('clients');
   const { save } = useRecordWriter();
+  const clientExport = useClientExport(client);
 
   async function onPress(): Promise<void> {
     await save('clients', client.id, { ...client, archived: !client.archived }, client);
@@ -20,6 +22,9 @@ export function useClientActions(client: Client): ClientActions {
     archiveOrRestore: client.archived
       ? { label: t('actions.restore'), icon: 'archive-arrow-up-outline', onPress }
       : { label: t('actions.archive'), detail: t('actions.archiveDetail'), icon: 'archive-outline', onPress },
-    exports: [],
+    exports: [
+      { label: t('actions.exportPdf'), icon: 'file-pdf-box', onPress: clientExport.pdf },
+      { label: t('actions.exportJson'), icon: 'code-json', onPress: clientExport.json },
+    ],
   };
 }

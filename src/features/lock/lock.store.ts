@@ -4,8 +4,8 @@ import { create } from 'zustand';
 import type { User } from '@domain/accounts/user';
 import { i18n } from '@/i18n';
 import { ReadableError } from '@/lib/api-error';
-import { forgetSession, useStanding } from '@/lib/session';
-import { savePreferences } from '../auth/auth.api';
+import { useStanding } from '@/lib/session';
+import { closeSession, savePreferences } from '../auth/auth.api';
 import { biometrics } from './biometrics';
 import { failuresAfter, locksOnReturn, MOST_FAILURES, type Verdict } from './lock.machine';
 
@@ -38,7 +38,7 @@ async function keep(changes: Partial<Setting>): Promise<void> {
 }
 
 /** Ends the session and keeps every record, so that unsent work is there after signing in. */
-export const fallBackToPassword = (): Promise<void> => forgetSession({ expired: true });
+export const fallBackToPassword = (): Promise<void> => closeSession({ expired: true });
 
 async function load(accountId: string): Promise<void> {
   const [stored, available] = await Promise.all([

@@ -6,6 +6,7 @@ import { toast } from '@/components/toast';
 import { shareFile } from '@/lib/documents';
 import { forgetSession } from '@/lib/session';
 import { useRecordWriter, wipeDevice } from '@/lib/sync';
+import { forgetLock } from '../lock/lock.store';
 import { fetchExport, requestDeletion } from './settings.api';
 
 export function useDataExport(): () => Promise<void> {
@@ -27,7 +28,7 @@ export function useAccountDeletion(): (request: DeletionRequest) => Promise<void
   return async (request) => {
     const { id } = await requestDeletion(request);
     await forgetSession();
-    await wipeDevice(id);
+    await Promise.all([wipeDevice(id), forgetLock(id)]);
     toast.note(t('deletion.requested'));
   };
 }

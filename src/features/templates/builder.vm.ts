@@ -18,7 +18,10 @@ export function blankItem(kind: TemplateItem['kind']): TemplateItem {
 
 /** The template as it stands in the builder, as far as it can be drawn. */
 export function useTemplateSoFar(control: Control<Template>): Template {
-  const [area, title, items, bands, higherIsBetter] = useWatch({ control, name: ['area', 'title', 'items', 'bands', 'higherIsBetter'] });
+  const [area, title, items, bands, higherIsBetter] = useWatch({
+    control,
+    name: ['area', 'title', 'items', 'bands', 'higherIsBetter'],
+  });
   return usablePart({ area, title, items, bands, higherIsBetter });
 }
 

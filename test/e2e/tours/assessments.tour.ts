@@ -57,7 +57,7 @@ tour('assessment forms', async ({ page, look, size }) => {
   await scrollTo(page.getByRole('heading', { name: 'Bands' }));
   await look('template-bands');
   if (size === 'desktop') return;
-await button(page, 'Preview').click();
+  await button(page, 'Preview').click();
   await look('template-preview');
 });
 

@@ -9,7 +9,8 @@ export const rgb = (hex: string): Rgb => [1, 3, 5].map((at) => parseInt(hex.slic
 export const blend = (a: Rgb, b: Rgb, share: number): Rgb =>
   a.map((part, at) => part + (b[at]! - part) * share) as Rgb;
 
-const packed = ([red, green, blue]: Rgb, opacity = 1): number => red | (green << 8) | (blue << 16) | ((255 * opacity) << 24);
+const packed = ([red, green, blue]: Rgb, opacity = 1): number =>
+  red | (green << 8) | (blue << 16) | ((255 * opacity) << 24);
 
 /** From above, to the left and in front. The canvas's y runs down. */
 const LIGHT: Point = [-0.3, -0.72, 0.62];
@@ -42,7 +43,7 @@ export class Canvas {
   }
 
   clear(): void {
- this.pixels.fill(0);
+    this.pixels.fill(0);
     this.flatten();
   }
 

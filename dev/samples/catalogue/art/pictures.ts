@@ -132,6 +132,6 @@ export async function dimensionDrawing(shape: Shape, viewpoint: Viewpoint): Prom
   const labels = await Promise.all(drawn.map(({ label }) => label));
   return picture
     .composite([{ input: Buffer.from(lines) }, ...labels])
-    
+
     .toBuffer();
 }

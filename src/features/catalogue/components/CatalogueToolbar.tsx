@@ -30,16 +30,22 @@ export function CatalogueToolbar({ model }: { model: CatalogueModel }): ReactNod
   const [filtering, setFiltering] = useState(false);
   const count = filtersInUse(model);
   const close = (): void => setFiltering(false);
-  const tabs = (<Tabs
-        label={t('categories')}
-        options={[{ value: '', label: t('all') }, ...optionsOf(CATEGORIES)]}
-        value={model.category ?? ''}
-        onChange={(category) => model.set({ category: category || undefined })}
-      />);
+  const tabs = (
+    <Tabs
+      label={t('categories')}
+      options={[{ value: '', label: t('all') }, ...optionsOf(CATEGORIES)]}
+      value={model.category ?? ''}
+      onChange={(category) => model.set({ category: category || undefined })}
+    />
+  );
   return (
     <>
       <Row gap="sm" align="stretch">
-{isRoomy && <Column justify="center" style={styles.tabs}>{tabs}</Column>}
+        {isRoomy && (
+          <Column justify="center" style={styles.tabs}>
+            {tabs}
+          </Column>
+        )}
         <Column fill>
           <SearchField
             label={t('search')}

@@ -75,34 +75,43 @@ export function Comparison({ products, match, ...actions }: Props): ReactNode {
       <View role="table" aria-label={t('compare.title')} style={styles.shrink}>
         <ComparisonHeads products={products} {...actions} />
         <ScrollView role="rowgroup" tabIndex={0}>
-        <Line
-          label={t('compare.price')}
-          cells={priced.map((product) => (
-            <Price key={product.id} product={product} />
+          <Line
+            label={t('compare.price')}
+            cells={priced.map((product) => (
+              <Price key={product.id} product={product} />
+            ))}
+          />
+          {match && (
+            <Line
+              label={t('fit.titleFor', { name: match.name })}
+              cells={products.map((product) => (
+                <FitCell key={product.id} product={product} match={match} />
+              ))}
+            />
+          )}
+          {rows.map(({ label, values, differs }) => (
+            <Line
+              key={label}
+              label={label}
+              cells={values.map((value, place) => (
+                <Text key={place} variant={variant} strong={differs && value !== undefined} quiet={!value}>
+                  {value ?? t('compare.notListed')}
+                </Text>
+              ))}
+            />
           ))}
-        />
-        {match && (
-          <Line
-            label={t('fit.titleFor', { name: match.name })}
-            cells={products.map((product) => (
-              <FitCell key={product.id} product={product} match={match} />
-            ))}
+        </ScrollView>
+      </View>
+      {several && (
+        <View style={styles.foot}>
+          <SwitchRow
+            label={t('compare.onlyDifferences')}
+            value={onlyDifferences}
+            onChange={setOnlyDifferences}
           />
-        )}
-        {rows.map(({ label, values, differs }) => (
-          <Line
-            key={label}
-            label={label}
-            cells={values.map((value, place) => (
-              <Text key={place} variant={variant} strong={differs && value !== undefined} quiet={!value}>
-                {value ?? t('compare.notListed')}
-              </Text>
-            ))}
-          />
-        ))}
-</ScrollView></View>
-{several && (<View style={styles.foot}><SwitchRow label={t('compare.onlyDifferences')} value={onlyDifferences} onChange={setOnlyDifferences} /></View>)}
-</Card>
+        </View>
+      )}
+    </Card>
   );
 }
 

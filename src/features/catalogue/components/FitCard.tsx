@@ -19,7 +19,7 @@ function Sizes({ product, match }: { product: Product; match: Match }): ReactNod
   const { t } = useTranslation('catalogue');
   const sizes = sizeVerdicts(product, match.criteria);
   if (sizes.length < 2) return null;
- const possible = sizes.filter(({ verdict }) => verdict !== 'excluded');
+  const possible = sizes.filter(({ verdict }) => verdict !== 'excluded');
   return (
     <Column gap="xs">
       <Text variant="caption" strong quiet>
@@ -27,9 +27,15 @@ function Sizes({ product, match }: { product: Product; match: Match }): ReactNod
       </Text>
       <Row wrap gap="sm">
         {possible.map(({ size, verdict }, place) => (
-          <Pill key={place} tone={VERDICT_TONES[verdict]} label={t('fit.size', { size: sizeLabel(size), verdict: VERDICTS[verdict].toLowerCase() })} />
+          <Pill
+            key={place}
+            tone={VERDICT_TONES[verdict]}
+            label={t('fit.size', { size: sizeLabel(size), verdict: VERDICTS[verdict].toLowerCase() })}
+          />
         ))}
-        {possible.length < sizes.length && <Pill label={t('fit.sizesOut', { count: sizes.length - possible.length })} />}
+        {possible.length < sizes.length && (
+          <Pill label={t('fit.sizesOut', { count: sizes.length - possible.length })} />
+        )}
       </Row>
     </Column>
   );

@@ -33,7 +33,12 @@ function Words({ product, fit }: Listing): ReactNode {
   ].filter(Boolean);
   return (
     <Column style={styles.words}>
-      <Row wrap gap="xs" justify="space-between"><Text variant="caption" quiet>{CATEGORIES[product.category]}</Text>{fit && <VerdictPill verdict={fit.verdict} />}</Row>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="caption" quiet>
+          {CATEGORIES[product.category]}
+        </Text>
+        {fit && <VerdictPill verdict={fit.verdict} />}
+      </Row>
       <Text variant="item" numberOfLines={3}>
         {product.name}
       </Text>
@@ -82,7 +87,9 @@ export function ProductCard({ product, fit, upright, ticked, onPress }: Props): 
         </Row>
       )}
       {fit && (
-        <View style={[styles.inset, styles.fit]}><Findings fit={fit} /></View>
+        <View style={[styles.inset, styles.fit]}>
+          <Findings fit={fit} />
+        </View>
       )}
     </>
   );

@@ -20,7 +20,8 @@ import { PriceCard } from './PriceCard';
 
 type Props = {
   product: Product;
-  match?: Match; onChooseClient: (clientId: string) => void;
+  match?: Match;
+  onChooseClient: (clientId: string) => void;
   /** Given where they are not docked. */ actions?: ReactNode;
 };
 
@@ -36,8 +37,8 @@ export function ProductDetail({ product, match, onChooseClient, actions }: Props
 
   const gallery = <Gallery key={product.id} product={product} />;
   const fit = <FitCard key="fit" product={product} match={match} onChoose={onChooseClient} />;
- const price = active && <PriceCard key="price" product={product} />;
- const overview = (
+  const price = active && <PriceCard key="price" product={product} />;
+  const overview = (
     <>
       {!active && <Notice tone="caution" title={t('discontinued')} text={t('discontinuedBody')} />}
       {Boolean(summary || needsTags.length > 0 || actions) && (

@@ -23,10 +23,10 @@ function useColumns(withFit: boolean): number {
   const size = useSize();
   const { width } = useWindowDimensions();
   if (size === 'phone') return 1;
-  
+
   const upright = width < FOUR_COLUMNS_FROM ? 3 : 4;
- // The reasons for a fit need wider cards.
- return withFit ? upright - 1 : upright;
+  // The reasons for a fit need wider cards.
+  return withFit ? upright - 1 : upright;
 }
 
 function FoldHeading({ fold, onPress }: { fold: Fold; onPress: () => void }): ReactNode {

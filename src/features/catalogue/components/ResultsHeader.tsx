@@ -98,6 +98,6 @@ export function ResultsHeader({ model }: { model: CatalogueModel }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.sm },
-  tools: {  marginVertical: -space.xs },
+  tools: { marginVertical: -space.xs },
   count: { flexGrow: 1 },
 });

@@ -14,6 +14,8 @@ import { useRecord } from '@/lib/sync';
 import { colors } from '@/styles';
 import { NewAssessmentSheet } from '../../assessments/components/NewAssessmentSheet';
 import { MeasurementHistory } from '../../measurements/components/MeasurementHistory';
+import { ClientReports } from '../../reports/components/ClientReports';
+import { VersionsNotice } from '../../sync/components/VersionsNotice';
 import { useClientActions } from '../client-actions.vm';
 import { useClientFile, type ClientFile } from '../client-file.vm';
 import type { Client } from '../client-list.vm';
@@ -72,7 +74,7 @@ export function ClientPage({ clientId, tab, onTab }: Props): ReactNode {
     overview: (file) => <Overview client={client} file={file} onAssess={assess.onPress} />,
     assessments: (file) => <AssessmentHistory client={client} file={file} onAssess={assess.onPress} />,
     measurements: (file) => <MeasurementHistory clientId={clientId} measurements={file.measurements} />,
-    reports: () => null,
+    reports: () => <ClientReports clientId={clientId} />,
     profile: () => <ClientProfile client={client} />,
   };
 
@@ -100,6 +102,7 @@ export function ClientPage({ clientId, tab, onTab }: Props): ReactNode {
           )
         }
       />
+      <VersionsNotice collection="clients" record={client} />
       {client.archived && <ArchivedNotice client={client} />}
       {isPhone ? (
         tabs

@@ -6,6 +6,7 @@ import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { colors } from '@/styles';
+import { VersionsNotice } from '../../sync/components/VersionsNotice';
 import { useEntryForm } from '../entry.vm';
 import type { Entry } from '../log.vm';
 import { ActivityFields } from './ActivityFields';
@@ -32,6 +33,7 @@ export function EntryEditor({ entry }: { entry?: Entry }): ReactNode {
         )
       }
     >
+      {entry && <VersionsNotice collection="cpd" record={entry} />}
       {automatic ? <CreditHero entry={entry} /> : <ActivityFields form={form} />}
       <Card title={t('entry.learned')} gap="lg">
         <TextField control={form.control} name="goal" optional label={t('entry.goal')} />

@@ -12,6 +12,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useToday } from '@/lib/clock';
 import type { Local } from '@/lib/sync';
+import { VersionsNotice } from '../../sync/components/VersionsNotice';
 import { useMeasurementForm } from '../measurement-form.vm';
 import { SeatedDiagram } from './SeatedDiagram';
 
@@ -29,6 +30,7 @@ export function MeasurementForm({ client, measurement }: Props): ReactNode {
       subtitle={client.displayName}
       beside={discard && <Button variant="dangerOutline" label={t('common:delete')} onPress={discard} />}
     >
+      {measurement && <VersionsNotice collection="measurements" record={measurement} />}
       <Card title={t('measure.body')}>
         <Text quiet>{t('measure.anyMeasure')}</Text>
         <Grid min={116} most={2} gap="lg">

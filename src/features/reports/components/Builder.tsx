@@ -16,6 +16,7 @@ import { useProductsById } from '@/features/catalogue/catalogue.api';
 import { ReadableError } from '@/lib/api-error';
 import { useSize } from '@/lib/layout';
 import { space } from '@/styles';
+import { VersionsNotice } from '../../sync/components/VersionsNotice';
 import { useCaseFile } from '../case-file.vm';
 import { useReportDraft } from '../draft.vm';
 import { useExport } from '../export.vm';
@@ -101,6 +102,7 @@ export function Builder({ report }: { report: Report }): ReactNode {
   );
   const cards = file && snapshot && (
     <Column gap="lg" style={exporting.busy && styles.held}>
+      <VersionsNotice collection="reports" record={report} />
       <ClientChoice draft={draft} client={file.client} readOnly={exporting.busy} />
       <AssessmentChoices control={form.control} file={file} />
       <EquipmentChoices

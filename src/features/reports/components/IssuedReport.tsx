@@ -12,6 +12,7 @@ import { ShellContext } from '@/components/page-context';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { useSize } from '@/lib/layout';
+import { VersionsNotice } from '../../sync/components/VersionsNotice';
 import { useReportActions } from '../report-actions.vm';
 import type { Report } from '../report-list.vm';
 import { ReportPreview } from './ReportPreview';
@@ -65,6 +66,7 @@ export function IssuedReport({ report, snapshot }: { report: Report; snapshot: S
       footer={!isDesktop && buttons}
     >
       <PageBody>
+        <VersionsNotice collection="reports" record={report} />
         <ReportPreview report={report} snapshot={snapshot} />
       </PageBody>
       {copying && (

@@ -8,6 +8,7 @@ import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { optionsOf } from '@/components/options';
 import { useSize } from '@/lib/layout';
+import { VersionsNotice } from '../../sync/components/VersionsNotice';
 import { useBuilder, type BuilderSource } from '../builder.vm';
 import { BandsField } from './BandsField';
 import { ItemsField } from './ItemsField';
@@ -24,9 +25,14 @@ export function Builder(source: BuilderSource): ReactNode {
       title={t(source.editing ? 'edit' : 'new')}
       subtitle={source.editing && t('list.editDetail')}
       submitLabel={t('save')}
-      beside={!isDesktop && <Button fill variant="outline" label={t('preview')} onPress={() => setPreviewing(true)} />}
- aside={isDesktop && <PreviewPane control={form.control} />}
+      beside={
+        !isDesktop && (
+          <Button fill variant="outline" label={t('preview')} onPress={() => setPreviewing(true)} />
+        )
+      }
+      aside={isDesktop && <PreviewPane control={form.control} />}
     >
+      {source.editing && <VersionsNotice collection="templates" record={source.editing} />}
       <Card>
         <TextField control={form.control} name="title" label={t('title')} />
         <ChipsField control={form.control} name="area" label={t('area')} options={optionsOf(AREAS)} />
@@ -34,6 +40,6 @@ export function Builder(source: BuilderSource): ReactNode {
       <ItemsField form={form} />
       <BandsField form={form} />
       {previewing && <PreviewSheet control={form.control} onClose={() => setPreviewing(false)} />}
-</FormPage>
+    </FormPage>
   );
 }

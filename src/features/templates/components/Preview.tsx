@@ -21,7 +21,10 @@ function rehearsal(template: Template): { instrument: Instrument; worksheet: Wor
   const items = template.items.map((item, place) => ({
     ...item,
     label: item.label || i18n.t('templates:items.name', { number: place + 1 }),
-    options: item.options?.map(({ label, points }, option) => ({ label: label || i18n.t('templates:items.option', { number: option + 1 }), points })),
+    options: item.options?.map(({ label, points }, option) => ({
+      label: label || i18n.t('templates:items.option', { number: option + 1 }),
+      points,
+    })),
   }));
   const instrument = customInstrument({ ...template, items });
   const worksheet = createWorksheet(instrument, { answers: {} });
@@ -37,7 +40,9 @@ export function PreviewPane({ control }: Props): ReactNode {
   return (
     <WorksheetContext value={worksheet}>
       <Card title={t('preview')} gap="sm">
-        <Text variant="caption" quiet>{t('previewHint')}</Text>
+        <Text variant="caption" quiet>
+          {t('previewHint')}
+        </Text>
         <RunningScore roomy instrument={instrument} />
       </Card>
       <Sections instrument={instrument} />
@@ -48,7 +53,11 @@ export function PreviewPane({ control }: Props): ReactNode {
 export function PreviewSheet({ control, onClose }: Props & { onClose: () => void }): ReactNode {
   const { t } = useTranslation('templates');
   const { instrument, worksheet } = rehearsal(useTemplateSoFar(control));
-  const score = <Column fill><RunningScore instrument={instrument} /></Column>;
+  const score = (
+    <Column fill>
+      <RunningScore instrument={instrument} />
+    </Column>
+  );
   return (
     <WorksheetContext value={worksheet}>
       <Sheet title={t('preview')} width={640} onClose={onClose} footer={score}>

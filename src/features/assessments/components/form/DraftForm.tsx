@@ -11,6 +11,7 @@ import { Page } from '@/components/Page';
 import { SavePill } from '@/components/SavePill';
 import { EmptyView } from '@/components/state/EmptyView';
 import { useToday } from '@/lib/clock';
+import { VersionsNotice } from '../../../sync/components/VersionsNotice';
 import { useDraft } from '../../draft.vm';
 import type { Opening } from '../../opening.vm';
 import { AssessedOn } from './AssessedOn';
@@ -46,6 +47,7 @@ export function DraftForm({ opening }: { opening: Opening }): ReactNode {
       onComplete={() => finish('complete')}
       onSaveDraft={() => finish('draft')}
     >
+      {opening.stored && <VersionsNotice collection="assessments" record={opening.stored} />}
       <AssessedOn day={day} today={today} dob={client?.dob} />
       {caution !== undefined && <Notice tone="caution" text={caution} />}
       <Offers offers={offers} />

@@ -19,10 +19,20 @@ export function Offers({ offers }: { offers: Offer[] }): ReactNode {
   return (
     <Row wrap style={styles.offers}>
       <Column gap="none" style={styles.facts}>
-        <Text strong color={colors.teal}>{t('form.fromRecord')}</Text>
-        {offers.map(({ key, basis }) => <Text key={key}>{basis}</Text>)}
+        <Text strong color={colors.teal}>
+          {t('form.fromRecord')}
+        </Text>
+        {offers.map(({ key, basis }) => (
+          <Text key={key}>{basis}</Text>
+        ))}
       </Column>
-      <Button compact fill icon="check" label={t('form.use', { count: offers.length })} onPress={() => accept(offeredAnswers(offers))} />
+      <Button
+        compact
+        fill
+        icon="check"
+        label={t('form.use', { count: offers.length })}
+        onPress={() => accept(offeredAnswers(offers))}
+      />
     </Row>
   );
 }

@@ -45,7 +45,7 @@ export function TypedAnswer({ item, short }: { item: Item; short?: boolean }): R
         // The decimal keypad has no minus sign.
         inputMode={number && number.min >= 0 ? 'decimal' : 'text'}
         returnKeyType={number && 'done'}
-multiline={!number && !short}
+        multiline={!number && !short}
         maxLength={number ? 20 : LONGEST_ANSWER}
         invalid={Boolean(error)}
         value={read(item, typed) === answer ? typed : String(answer ?? '')}

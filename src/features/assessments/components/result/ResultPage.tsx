@@ -28,8 +28,8 @@ export function ResultPage({ buttons, actions, ...page }: PageProps & { buttons:
           variant={button === buttons.at(-1) ? 'primary' : 'outline'}
         />
       ))}
-    {arriving && <View style={StyleSheet.absoluteFill} />}
-</Row>
+      {arriving && <View style={StyleSheet.absoluteFill} />}
+    </Row>
   );
   return (
     <Page

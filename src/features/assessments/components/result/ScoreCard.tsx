@@ -43,7 +43,10 @@ function SinceLastTime({
     <Row gap="sm" align="flex-start">
       <Icon name={ARROWS[direction]} color={tones[tone].text} />
       <Column fill gap="none">
-        <Row wrap gap="none"><Text strong>{headline}: </Text><Text>{detail}</Text></Row>
+        <Row wrap gap="none">
+          <Text strong>{headline}: </Text>
+          <Text>{detail}</Text>
+        </Row>
         {note !== undefined && (
           <Text variant="caption" quiet>
             {note}

@@ -6,6 +6,7 @@ import { ActionMenu } from '@/components/ActionMenu';
 import type { ButtonProps } from '@/components/Button';
 import { useAppNavigation } from '@/lib/routes';
 import type { Local } from '@/lib/sync';
+import { VersionsNotice } from '../../../sync/components/VersionsNotice';
 import { useResultActions } from '../../result.vm';
 import { DraftView } from './DraftView';
 import { ResultPage } from './ResultPage';
@@ -40,6 +41,7 @@ export function StoredResult({ assessment, client, all }: Props): ReactNode {
       buttons={isDraft ? [{ label: t('common:edit'), icon: 'pencil-outline', onPress: edit }] : onward}
       actions={<ActionMenu title={title} actions={menu} />}
     >
+      <VersionsNotice collection="assessments" record={assessment} />
       {isDraft ? (
         <DraftView assessment={assessment} dob={client?.dob} />
       ) : (
