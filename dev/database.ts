@@ -5,7 +5,7 @@ import { SettingsError } from '@server/lib/settings';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/plumbline_dev';
 
-export const databaseName = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
+const databaseName = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
 
 /** The address of another database on the same PostgreSQL server. */
 export function siblingDatabase(name: string): string {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import type { Member, User } from '@domain/accounts/user';
+import { SheetHost } from '@/components/BottomSheet';
 import { ConfirmHost } from '@/components/confirm';
 import { usePriceGuard } from '@/features/catalogue/pricing';
 import { LockGate } from '@/features/lock/components/LockGate';
@@ -31,10 +31,10 @@ export default function Account({ user }: { user: User }): ReactNode {
   return (
     <AccountProvider>
       <LockGate user={user}>
-        <Portal.Host>
+        <SheetHost>
           <Stage user={user} />
           <ConfirmHost />
-        </Portal.Host>
+        </SheetHost>
       </LockGate>
     </AccountProvider>
   );

@@ -23,7 +23,7 @@ export default function RequestTrial({ route: { params = {} } }: ScreenProps<'Re
     <RequestForm
       key={JSON.stringify(params)}
       opening={{ ...params, clientId: client?.id }}
-      size={fittedSize(product.data, criteria)}
+      size={fittedSize(product.data ?? undefined, criteria)}
     />
   );
 }

@@ -9,6 +9,7 @@ import { callerFor } from '../caller';
 import { LOGINS, PASSWORD } from '../logins';
 import { caseload } from './caseload';
 import { catalogue } from './catalogue';
+import { adminConsole } from './console';
 import { dealers } from './dealers';
 import { learning } from './learning';
 import { notices } from './notices';
@@ -16,7 +17,15 @@ import { reports } from './reports';
 import type { SampleContext, SampleSet } from './sample-set';
 
 // In order: a later set may cite an earlier one.
-const SETS: Record<string, SampleSet> = { caseload, catalogue, dealers, reports, learning, notices };
+const SETS: Record<string, SampleSet> = {
+  caseload,
+  catalogue,
+  dealers,
+  reports,
+  learning,
+  notices,
+  adminConsole,
+};
 
 async function signInLogins(app: FastifyInstance, services: Services): Promise<SampleContext['as']> {
   const passwordHash = await hashPassword(PASSWORD);

@@ -1,6 +1,6 @@
 import type { Answer, Answers, Choice, ChoiceItem, Item, NumberItem } from './instrument';
 
-export const sum = (numbers: number[]): number => numbers.reduce((total, next) => total + next, 0);
+const sum = (numbers: number[]): number => numbers.reduce((total, next) => total + next, 0);
 
 const pointsOfAll = (options: Choice[]): number[] => options.map(({ points = 0 }) => points);
 

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { dayOf, type Day } from '../dates';
 import { between, id, instant, prose } from '../schema';
 
-export const heightCm = between(50, 250, 'cm');
-export const weightKg = between(2, 350, 'kg');
+const heightCm = between(50, 250, 'cm');
+const weightKg = between(2, 350, 'kg');
 
 /** What is measured, apart from whom and when. */
 export const measuresSchema = z

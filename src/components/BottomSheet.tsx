@@ -5,6 +5,9 @@ import { Portal } from 'react-native-paper';
 import { radius } from '@/styles';
 import type { OverlayProps } from './Overlay';
 
+/** Sheets render inside the nearest host. */
+export const SheetHost = Portal.Host;
+
 export function BottomSheet({ label, onClose, children }: OverlayProps): ReactNode {
   return (
     <Portal>

@@ -1,9 +1,9 @@
 import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSize } from '@/lib/layout';
 import { colors, radius, shadows, space } from '@/styles';
+import { SheetHost } from './BottomSheet';
 import { PageInsetContext, ShellContext } from './page-context';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { Column } from './Stack';
@@ -54,7 +54,7 @@ export function Page({
   const safe = { paddingTop: insets.top, paddingLeft: isPhone ? insets.left : 0, paddingRight: insets.right };
 
   return (
-    <Portal.Host>
+    <SheetHost>
       <KeyboardAvoidingView behavior="padding" style={[styles.page, safe]}>
         {shell.banner}
         <View style={styles.columns}>
@@ -92,7 +92,7 @@ export function Page({
         </View>
         {tabBar}
       </KeyboardAvoidingView>
-    </Portal.Host>
+    </SheetHost>
   );
 }
 

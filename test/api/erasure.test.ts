@@ -41,7 +41,7 @@ async function userOfEverything() {
     `/reports/${reportId}`,
     reportBody(clientId, { assessmentIds: [assessmentId], justification: word }),
   );
-  await accepted(me.post(`/reports/${reportId}/issue`));
+  expect((await me.post(`/reports/${reportId}/issue`)).statusCode).toBe(200);
 
   await accepted(
     admin.put(`/admin/dealers/${dealerId}`, {

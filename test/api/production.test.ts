@@ -9,7 +9,7 @@ import { startProduction } from '../support/production';
 import { remote } from '../support/remote';
 
 const password = 'a long test phrase';
-const PATIENTLY = { timeout: 45_000 };
+const POLL_OPTIONS = { timeout: 45_000 };
 
 const database = await ownedDatabase();
 const smtpPort = Number(await freePort());
@@ -27,7 +27,7 @@ afterAll(async () => {
 const mailsTo = (email) => mailbox.mails.filter(({ to }) => to === email);
 
 async function confirm(email) {
-  await expect.poll(() => mailsTo(email), PATIENTLY).not.toEqual([]);
+  await expect.poll(() => mailsTo(email), POLL_OPTIONS).not.toEqual([]);
   const code = mailsTo(email)[0].text.match(/\d{6}/)[0];
   return remote(two.url).post('/auth/verify', { email, code });
 }
@@ -86,7 +86,7 @@ describe('two processes on one database', () => {
     const announcement = {
       title: 'New cushions',
       body: 'Three sizes have been added.',
-      audience: 'everyone',
+      audience: { group: 'everyone' },
     };
     await Promise.all([one, two].map(({ url }) => remote(url, admin.accessToken).put(path, announcement)));
     const { items } = await remote(two.url, reader.accessToken).get('/notifications');
@@ -98,7 +98,7 @@ test('a mail outage holds up no request and loses no mail', async () => {
   const email = `${randomUUID()}@plumbline.test`;
   mailbox.close();
   await remote(one.url).post('/auth/signup', { email, password });
-  await expect.poll(() => one.output() + two.output(), PATIENTLY).toContain('job runner problem');
+  await expect.poll(() => one.output() + two.output(), POLL_OPTIONS).toContain('job runner problem');
   expect(await remote(one.url).get('/health')).toEqual({ status: 'ok' });
 
   mailbox = await startMailbox({ port: smtpPort });
@@ -149,7 +149,7 @@ test('SIGTERM lets a request that has begun finish', async () => {
   await remote(third.url).get('/health');
 
   const stopped = third.stop();
-  await expect.poll(third.output, PATIENTLY).toContain('shutting down');
+  await expect.poll(third.output, POLL_OPTIONS).toContain('shutting down');
   await writer.write(Buffer.from('"late@plumbline.test"}'));
   await writer.close();
   expect((await reply).status).toBe(202);

@@ -8,6 +8,7 @@ import {
   clientBody,
   cpdBody,
   draftBody,
+  issuedReportBody,
   measurementBody,
   reportBody,
   templateBody,
@@ -192,7 +193,7 @@ describe.each(Object.entries(servers))('%s', (_name, server) => {
 
   test.each([
     ['assessments', 'notes', draftBody, bradenBody],
-    ['reports', 'title', reportBody, (id, fields) => reportBody(id, { ...fields, status: 'issued' })],
+    ['reports', 'title', reportBody, issuedReportBody],
   ])('finished %s beat a later draft and never change', async (collection, field, draft, final) => {
     const me = await clinician();
     const { id } = await me.add(collection, draft(me.client.id, { [field]: 'later draft' }));

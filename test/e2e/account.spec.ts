@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { clientBody } from '../support/bodies';
 import { pdfText } from '../support/pdf';
 import { mailsTo, newAccount, openAs, sampleAccount } from './support/accounts';
+import { downloadBytes } from './support/files';
 import { button, choose, expect, field, SIZES, test } from './support/test';
 
 const row = (page, name) => page.getByRole('button', { name });
-
-async function downloaded(page, control) {
-  const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
-  return readFile(await download.path());
-}
 
 test('CPD logged offline counts at once, earns a badge and reaches the summary', async ({
   page,
@@ -46,7 +41,7 @@ test('CPD logged offline counts at once, earns a badge and reaches the summary',
   await expect(page.getByText('Target met')).toBeVisible();
   await expect(page.getByText(/1 Jan \d{4} to 31 Dec/)).toBeVisible();
 
-  const summary = await pdfText(await downloaded(page, button(page, 'Summary PDF')));
+  const summary = await pdfText(await downloadBytes(page, button(page, 'Summary PDF')));
   for (const words of [
     'Seating workshop in Ōtaki',
     'Target of 10 met',
@@ -131,7 +126,7 @@ test('deleting the account offers the export, wipes the browser and can be cance
     }, me.user.id);
 
   await openAs(page, me, '/settings/delete');
-  const exported = JSON.parse(await downloaded(page, button(page, 'Download all my data')));
+  const exported = JSON.parse(await downloadBytes(page, button(page, 'Download all my data')));
   expect(exported).toMatchObject({ user: { email: me.email }, clients: [{ displayName: 'Hemi Sample' }] });
   expect((await storedForMe()).length).toBeGreaterThan(1);
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { newAccount, openAs, sampleAccount } from './support/accounts';
-import { giveFile } from './support/files';
+import { downloadBytes, giveFile } from './support/files';
 import { button, choose, expect, field, SIZES, test } from './support/test';
 
 test.use({ viewport: SIZES.desktop });
@@ -102,9 +101,7 @@ test('a price list is previewed, corrected, imported, and exported again', async
   await button(page, 'Import 1 row').click();
   await expect(page.getByText('Imported: 1 added, 0 changed')).toBeVisible();
 
-  const downloaded = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-  expect(await readFile(await (await downloaded).path(), 'utf8')).toContain(
+  expect(String(await downloadBytes(page, button(page, 'Export CSV')))).toContain(
     `${sku},Zinnia perch ${sku},Seating,1250,,Yes,136`,
   );
 

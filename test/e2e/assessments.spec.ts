@@ -3,11 +3,13 @@ import { newAccount, openAs, sampleAccount } from './support/accounts';
 import {
   addClient,
   answer,
+  chooseInDialog,
   complete,
   finalScore,
   option,
   runningScore,
   section,
+  startAssessment,
   store,
 } from './support/assessing';
 import { atPhoneAndDesktop, button, expect, field, SIZES, test } from './support/test';
@@ -20,18 +22,6 @@ const LOWEST_BRADEN = {
   Nutrition: 'Very poor',
   'Friction and shear': 'Problem',
 };
-
-const pick = (page, name) =>
-  page
-    .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(`^(\\w\\w )?${name}`) })
-    .click();
-
-async function start(page, ...choices) {
-  await button(page, 'New assessment').first().click();
-  for (const name of choices) await pick(page, name);
-  await expect(runningScore(page)).toBeVisible();
-}
 
 atPhoneAndDesktop(() => {
   test('Acceptance check 3: a quick BMI of 170 cm and 70 kg is 24.2, healthy, and is saved only on request', async ({
@@ -66,7 +56,7 @@ atPhoneAndDesktop(() => {
     expect((await account.get('/assessments')).items).toEqual([]);
 
     await button(page, 'Save to a client').click();
-    await pick(page, 'Hemi Sample');
+    await chooseInDialog(page, 'Hemi Sample');
     await expect(button(page, 'Generate report')).toBeVisible();
     await expect
       .poll(async () => (await account.get('/measurements')).items)
@@ -87,7 +77,7 @@ atPhoneAndDesktop(() => {
       addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
     );
 
-    await start(page, 'Braden');
+    await startAssessment(page, 'Braden');
     await expect(option(page, 'Activity', 'Chairfast')).toContainText('Last time');
     await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
     for (const [item, name] of Object.entries(LOWEST_BRADEN)) {
@@ -125,7 +115,7 @@ atPhoneAndDesktop(() => {
       [first, /^47so far11 of 18/],
     ]) {
       await button(page, 'FIM for client').click();
-      await pick(page, client.displayName);
+      await chooseInDialog(page, client.displayName);
       await expect(runningScore(page)).toContainText(progress);
       if (client === second) await button(page, 'Back').click();
     }
@@ -162,12 +152,12 @@ test('all six tools, completed on a phone, are on the timeline in a second brows
     await button(page, 'Back').click();
   }
 
-  await start(page, 'BMI');
+  await startAssessment(page, 'BMI');
   await field(page, 'Height').fill('160');
   await field(page, 'Weight').fill('48.6');
   await finish(/19\.0.*Healthy/);
 
-  await start(page, 'Waterlow');
+  await startAssessment(page, 'Waterlow');
   await expect(page.getByText(/^BMI 19\.0, weighed/)).toBeVisible();
   await button(page, 'Use these').click();
   await expect(runningScore(page)).toContainText(/^10so far3 of 12.*Provisional: at risk to very high/);
@@ -177,11 +167,11 @@ test('all six tools, completed on a phone, are on the timeline in a second brows
   await keyboard.type('111111');
   await finish(/^13points.*At risk/);
 
-  await start(page, 'FIM');
+  await startAssessment(page, 'FIM');
   await keyboard.type('5'.repeat(18));
   await finish('90of 126');
 
-  await start(page, 'Braden');
+  await startAssessment(page, 'Braden');
   await button(page, 'Change date').click();
   await field(page, 'Date').fill('3/4/2025');
   await button(page, 'Save').click();
@@ -189,7 +179,7 @@ test('all six tools, completed on a phone, are on the timeline in a second brows
   await keyboard.type('333333');
   await finish(/^18of 23.*Mild risk/);
 
-  await start(page, 'Purpose T');
+  await startAssessment(page, 'Purpose T');
   await keyboard.type('452');
   await expect(runningScore(page)).toContainText(/3 of 3 answered.*Not at risk/);
   await section(page, 'Skin').getByRole('button').click();
@@ -206,7 +196,7 @@ test('all six tools, completed on a phone, are on the timeline in a second brows
   await expect(button(page, 'Left heel Pressure injury, stage 2')).toBeVisible();
   await finish('At risk – secondary prevention/treatment');
 
-  await start(page, 'Custom', 'Seating screen');
+  await startAssessment(page, 'Custom', 'Seating screen');
   await expect(page.getByText('Screening checklist, not a validated instrument')).toBeVisible();
   await keyboard.type('1114111111');
   await finish(/^12of 65.*Priority seating review/);
@@ -265,7 +255,7 @@ test('a Braden is done by keyboard alone, then given a review date, revised as a
     .toEqual(['2099-02-01']);
 
   await button(page, 'More actions').click();
-  await pick(page, 'Duplicate to revise');
+  await chooseInDialog(page, 'Duplicate to revise');
   await section(page, 'Nutrition').getByRole('button').click();
   await answer(page, { Nutrition: 'Excellent' });
   await button(page, 'Save draft').click();
@@ -274,7 +264,7 @@ test('a Braden is done by keyboard alone, then given a review date, revised as a
   await expect(finalScore(page)).toContainText(/^13of 23.*Moderate risk/);
 
   await button(page, 'More actions').click();
-  await pick(page, 'Delete');
+  await chooseInDialog(page, 'Delete');
   await button(page.getByRole('dialog', { name: 'Delete this Braden assessment?' }), 'Delete').click();
   await expect(finalScore(page)).toContainText(/^12of 23/);
   await expect.poll(async () => (await account.get('/assessments')).items).toMatchObject([{ score: 12 }]);
@@ -318,8 +308,8 @@ test('a template is built and used, and its result stays the same after it is ed
   await button(page, 'Save template').click();
 
   await button(page, 'Custom for client').click();
-  await pick(page, 'Chair check');
-  await pick(page, 'Hemi Sample');
+  await chooseInDialog(page, 'Chair check');
+  await chooseInDialog(page, 'Hemi Sample');
   await expect(section(page, 'Pain')).toContainText('1 of 2');
   await field(page, 'Pain').fill('4');
   await answer(page, { Sliding: 'Daily' });
@@ -330,14 +320,14 @@ test('a template is built and used, and its result stays the same after it is ed
 
   await button(page, 'Back').click();
   await button(page, 'Actions for Chair check').click();
-  await pick(page, 'Edit');
+  await chooseInDialog(page, 'Edit');
   await button(page, 'Remove Item 1').click();
   await button(page, 'Spread evenly').click();
   await fill('Band 2', { Name: 'High' });
   await button(page, 'Save template').click();
   await expect(page.getByText('Seating · 2 items')).toBeVisible();
   await button(page, 'Actions for Chair check').click();
-  await pick(page, 'Delete');
+  await chooseInDialog(page, 'Delete');
   await button(page.getByRole('dialog', { name: 'Delete “Chair check”?' }), 'Delete').click();
   await expect(button(page, 'Actions for Chair check')).toBeHidden();
 

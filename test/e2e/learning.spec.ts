@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { VIDEO_FILE } from '../../dev/samples/learning/video/shots';
 import { courseEdit, webinarEdit } from '../support/learning';
 import { pdfText } from '../support/pdf';
 import { newAccount, openAs, sampleAccount } from './support/accounts';
+import { downloadBytes } from './support/files';
 import { button, choose, expect, field, SIZES, test } from './support/test';
 
 const POSTURE = 'Foundations of seated posture';
@@ -20,11 +20,6 @@ async function upload(page, control, file) {
   await chooser.setFiles(file);
   await expect(page.getByRole('button', { name: /^Remove .*\.(mp4|webp)$/ }).last()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Upload progress' })).toHaveCount(0);
-}
-
-async function downloaded(page, control) {
-  const [file] = await Promise.all([page.waitForEvent('download'), control.click()]);
-  return readFile(await file.path());
 }
 
 test('Acceptance check 8: finishing the last lesson of a 2-hour course adds 2 hours and a certificate', async ({
@@ -44,7 +39,7 @@ test('Acceptance check 8: finishing the last lesson of a 2-hour course adds 2 ho
 
   await expect(heading(page, 'Well done')).toBeVisible();
   await expect(page.getByText('First course', { exact: true })).toBeVisible();
-  expect(await pdfText(await downloaded(page, button(page, 'Download certificate')))).toContain(POSTURE);
+  expect(await pdfText(await downloadBytes(page, button(page, 'Download certificate')))).toContain(POSTURE);
 
   await button(page, 'Open CPD log').click();
   await expect(page.getByRole('progressbar', { name: /^2 of 20/ }).first()).toBeVisible();

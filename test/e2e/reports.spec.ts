@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { pdfPages, pdfText } from '../support/pdf';
 import {
   AWKWARD_LINE,
@@ -10,17 +9,13 @@ import {
   WATERLOW,
 } from '../support/report-cases';
 import { newAccount, openAs } from './support/accounts';
+import { downloadFrom } from './support/files';
 import { button, expect, field, SIZES, test } from './support/test';
 
 const OTHER = { displayName: 'Bruno Elsewhere', dob: '1951-06-09', consent: true };
 
 const justification = (page) => field(page, 'Clinical justification');
 const preview = (page) => page.frameLocator('[title="Report preview"]').locator('body');
-
-async function downloadFrom(page, control) {
-  const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
 
 async function caseload() {
   const account = await newAccount();

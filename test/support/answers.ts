@@ -83,7 +83,7 @@ export const THREE_ITEM_TEMPLATE = {
   ],
 };
 
-export const NOW = new Date('2027-01-07T02:00:00Z');
+const NOW = new Date('2027-01-07T02:00:00Z');
 
 /** The stored form of a completed assessment, or `{ fields }` if it is refused. */
 export function settled(type, answers, { dob, ...more } = {}) {

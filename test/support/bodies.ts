@@ -48,6 +48,22 @@ export const reportBody = (clientId, fields = {}) => ({
   ...fields,
 });
 
+export const issuedReportBody = (clientId, fields = {}) =>
+  reportBody(clientId, {
+    status: 'issued',
+    snapshot: {
+      day: '2026-06-01',
+      author: { name: 'Test Clinician', profession: 'ot', registrationNo: null },
+      client: clientBody(),
+      measures: [],
+      assessments: [],
+      wording: {},
+      products: [],
+      trials: [],
+    },
+    ...fields,
+  });
+
 export const templateBody = (fields = {}) => ({
   area: 'seating',
   title: 'Seating check',

@@ -18,7 +18,7 @@ export const CLIENT = {
   consent: true,
 };
 
-export const MEASURES = {
+const MEASURES = {
   takenAt: '2026-11-23T01:00:00Z',
   heightCm: 164,
   weightKg: 82,

@@ -1,12 +1,6 @@
-import {
-  breakTextIntoLines,
-  PageSizes,
-  PDFDocument,
-  rgb,
-  StandardFonts,
-  type PDFFont,
-  type RGB,
-} from '@cantoo/pdf-lib';
+import { readFile } from 'node:fs/promises';
+import fontkit from '@cantoo/fontkit';
+import { breakTextIntoLines, PageSizes, PDFDocument, rgb, type PDFFont, type RGB } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { colors } from '@domain/brand';
 import type { Specification } from '@domain/catalogue/specifications';
@@ -31,13 +25,18 @@ function paint(hex: string): RGB {
   return rgb(red / 255, green / 255, blue / 255);
 }
 
+// The standard PDF fonts have no glyphs for macrons.
+const embedFont = async (pdf: PDFDocument, face: string): Promise<PDFFont> =>
+  pdf.embedFont(await readFile(`assets/fonts/PlusJakartaSans-${face}.ttf`), { subset: true });
+
 /** A one-page PDF. It is made without Chromium, so that the first start stays quick. */
 export async function leafletPdf({ title, subtitle, intro, pictures = [], rows }: Leaflet): Promise<Buffer> {
   const pdf = await PDFDocument.create();
   pdf.setTitle(title);
   const page = pdf.addPage(PageSizes.A4);
-  const regular = await pdf.embedFont(StandardFonts.Helvetica);
-  const bold = await pdf.embedFont(StandardFonts.HelveticaBold);
+  pdf.registerFontkit(fontkit);
+  const regular = await embedFont(pdf, 'Regular');
+  const bold = await embedFont(pdf, 'SemiBold');
   let y = HEIGHT - 54;
 
   /** Writes from `x` to the right margin, and gives the height taken. */
@@ -59,7 +58,7 @@ export async function leafletPdf({ title, subtitle, intro, pictures = [], rows }
     y -= PICTURE;
     const room = WIDTH - 2 * MARGIN;
     page.drawRectangle({ x: MARGIN, y, width: room, height: PICTURE, color: paint(colors.tealMist) });
-    for (const [place, picture] of pictures.entries()) {
+    for (const [index, picture] of pictures.entries()) {
       const image = await pdf.embedJpg(
         new Uint8Array(
           await sharp(picture)
@@ -69,7 +68,7 @@ export async function leafletPdf({ title, subtitle, intro, pictures = [], rows }
             .toBuffer(),
         ),
       );
-      const x = MARGIN + (room * (place + 0.5)) / pictures.length - PICTURE / 2;
+      const x = MARGIN + (room * (index + 0.5)) / pictures.length - PICTURE / 2;
       page.drawImage(image, { x, y, width: PICTURE, height: PICTURE });
     }
   }

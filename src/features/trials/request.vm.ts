@@ -106,7 +106,7 @@ export function useRequest(
   });
 
   const draft = useWatch({ control: form.control }) as Draft;
-  const product = useProduct(draft.productId).data;
+  const product = useProduct(draft.productId).data ?? undefined;
   return {
     ...useSubject(draft.clientId),
     form,

@@ -24,3 +24,15 @@ export async function answer(page, answers) {
 }
 
 export const complete = (page) => button(page, 'Complete').click();
+
+export const chooseInDialog = (page, name) =>
+  page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^(\\w\\w )?${name}`) })
+    .click();
+
+export async function startAssessment(page, ...choices) {
+  await button(page, 'New assessment').first().click();
+  for (const name of choices) await chooseInDialog(page, name);
+  await expect(runningScore(page)).toBeVisible();
+}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { fitOf } from '@domain/catalogue/fit';
 import type { Product } from '@domain/catalogue/product';
 import { compareSpecifications } from '@domain/catalogue/specifications';
@@ -25,8 +25,8 @@ function Line({ label, cells }: { label: string; cells: ReactNode[] }): ReactNod
           {label}
         </Text>
       </View>
-      {cells.map((cell, place) => (
-        <Column key={place} role="cell" fill gap="sm">
+      {cells.map((cell, index) => (
+        <Column key={index} role="cell" fill gap="sm">
           {cell}
         </Column>
       ))}
@@ -93,8 +93,8 @@ export function Comparison({ products, match, ...actions }: Props): ReactNode {
             <Line
               key={label}
               label={label}
-              cells={values.map((value, place) => (
-                <Text key={place} variant={variant} strong={differs && value !== undefined} quiet={!value}>
+              cells={values.map((value, index) => (
+                <Text key={index} variant={variant} strong={differs && value !== undefined} quiet={!value}>
                   {value ?? t('compare.notListed')}
                 </Text>
               ))}
