@@ -4,7 +4,7 @@ const project = (platform) => ({
   setupFiles: ['<rootDir>/test/app/setup.ts'],
   resolver: 'react-native-worklets/jest/resolver',
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|supercluster|kdbush|@noble|markdown-it|react-error-boundary))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|p-queue|p-timeout|supercluster|kdbush|@noble|markdown-it|react-error-boundary))',
   ],
 });
 

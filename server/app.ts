@@ -12,13 +12,11 @@ import { answerError, notFound, Refusal } from './lib/refusal';
 import type { Services } from './lib/services';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
-// A device that has been offline sends up to 2,000 writes in a burst, and a clinic shares one address.
-const REQUESTS_PER_MINUTE = 6000;
 
 async function registerApi(api: Api, services: Services): Promise<void> {
   guardRoutes(api, services);
   await api.register(rateLimit, {
-    max: REQUESTS_PER_MINUTE,
+    max: services.settings.REQUESTS_PER_MINUTE,
     keyGenerator: (request) => request.user?.id ?? request.ip,
     errorResponseBuilder: () =>
       new Refusal(429, 'too_many_requests', 'Too many requests. Try again in a minute.'),

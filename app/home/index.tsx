@@ -16,7 +16,7 @@ export default function Home(): ReactNode {
     <Page>
       <Greeting />
       <Shortcuts />
-      <Grid ragged min={380} most={2} gap="lg">
+      <Grid min={380} most={2} gap="lg">
         <NeedsAttention most={isPhone ? 3 : 6} />
         <Column>
           <Grid min={132} most={2}>

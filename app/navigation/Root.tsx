@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useStanding } from '@/lib/session';
+import Account from './Account';
 import { deferred } from './deferred';
 
 const SignedOut = deferred(() => import('./SignedOut'));
-const Account = deferred(() => import('./Account'));
 
 export function Root(): ReactNode {
   const user = useStanding((standing) => standing.user);

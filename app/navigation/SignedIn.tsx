@@ -14,7 +14,7 @@ import { colors } from '@/styles';
 import { container, goBack, notePlace, openSyncScreen, useScreens, type DrawerRoutes } from './navigator';
 import { isSignedOutPath, returnAddress } from './return-address';
 import { screenLayout } from './screen-layout';
-import { destinationOf } from './screens';
+import { destinationOf, useScreenPreload } from './screens';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 import { navigationTheme } from './theme';
@@ -33,6 +33,7 @@ const readAddress: typeof getStateFromPath = (path, config) => {
 function Screens(): ReactNode {
   // Fetched now, so that licensed wording is on the device before it goes offline.
   useWording();
+  useScreenPreload();
   return (
     <View role="main" style={styles.main}>
       <Stack.Navigator

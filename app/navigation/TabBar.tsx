@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,9 @@ import { colors, radius, shadows, space } from '@/styles';
 import { DestinationLink } from './DestinationLink';
 import { DESTINATIONS, TAB_DESTINATIONS } from '@/components/destinations';
 import { openDrawer, usePlace } from './navigator';
+
+// Fades out scrolled content that would otherwise show in the gap under the floating bar.
+const BACKDROP_COLORS = [`${colors.page}00`, colors.page, colors.page] as const;
 
 function Face({ icon, label, current }: { icon: IconName; label: string; current: boolean }): ReactNode {
   const color = current ? colors.teal : colors.quiet;
@@ -28,25 +32,26 @@ export function TabBar(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { destination } = usePlace();
+  const bottomOffset = Math.max(bottom, space.md);
   return (
-    <View
-      role="navigation"
-      aria-label={t('nav.tabs')}
-      style={[styles.bar, { bottom: Math.max(bottom, space.md) }]}
-    >
-      {TAB_DESTINATIONS.map((to) => (
-        <DestinationLink key={to} to={to} style={styles.tab}>
-          <Face icon={DESTINATIONS[to]} label={t(`nav.${to}`)} current={to === destination} />
-        </DestinationLink>
-      ))}
-      <Touchable aria-label={t('nav.more')} onPress={openDrawer} style={styles.tab}>
-        <Face icon="menu" label={t('nav.more')} current={!TAB_DESTINATIONS.includes(destination)} />
-      </Touchable>
-    </View>
+    <>
+      <LinearGradient colors={BACKDROP_COLORS} style={[styles.backdrop, { height: bottomOffset + 60 }]} />
+      <View role="navigation" aria-label={t('nav.tabs')} style={[styles.bar, { bottom: bottomOffset }]}>
+        {TAB_DESTINATIONS.map((to) => (
+          <DestinationLink key={to} to={to} style={styles.tab}>
+            <Face icon={DESTINATIONS[to]} label={t(`nav.${to}`)} current={to === destination} />
+          </DestinationLink>
+        ))}
+        <Touchable aria-label={t('nav.more')} onPress={openDrawer} style={styles.tab}>
+          <Face icon="menu" label={t('nav.more')} current={!TAB_DESTINATIONS.includes(destination)} />
+        </Touchable>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: space.md,

@@ -10,7 +10,13 @@ export type Task = {
   /** A draft has none. */ dueOn?: Day;
 };
 
-export type Agenda = { drafts: Task[]; due: Task[]; later: Task[] };
+export type Agenda = {
+  drafts: Task[];
+  due: Task[];
+  later: Task[];
+  /** Each current client's newest result of each tool. */
+  latestResults: Assessment[];
+};
 
 /** Drafts to finish, newest first, and reviews, soonest first. Archived clients have neither. */
 export function agendaOf(clients: Stored<'clients'>[], assessments: Assessment[], today: Day): Agenda {
@@ -22,11 +28,13 @@ export function agendaOf(clients: Stored<'clients'>[], assessments: Assessment[]
   for (const assessment of assessments) cases.get(assessment.clientId ?? '')?.own.push(assessment);
 
   const drafts: Task[] = [];
+  const latestResults: Assessment[] = [];
   const reviews: Required<Task>[] = [];
   for (const { client, own } of cases.values()) {
     const begun = own.filter(({ status }) => status === 'draft');
     for (const assessment of begun) drafts.push({ client, assessment });
     for (const assessment of latestOfEach(own)) {
+      latestResults.push(assessment);
       const dueOn = reviewDateOf(assessment, client);
       // A review that has been begun is listed once, as its draft.
       if (dueOn && !begun.some((draft) => seriesOf(draft) === seriesOf(assessment)))
@@ -38,5 +46,6 @@ export function agendaOf(clients: Stored<'clients'>[], assessments: Assessment[]
     drafts: drafts.sort((a, b) => b.assessment.updatedAt.localeCompare(a.assessment.updatedAt)),
     due: reviews.filter(({ dueOn }) => dueOn <= today),
     later: reviews.filter(({ dueOn }) => dueOn > today),
+    latestResults,
   };
 }

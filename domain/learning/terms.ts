@@ -6,7 +6,6 @@ export const SUBJECTS = {
   transfer: 'Transfers',
   pressure: 'Pressure care',
 };
-export type Subject = keyof typeof SUBJECTS;
 
 export const WEBINAR_STATUSES = { scheduled: 'Scheduled', live: 'Live', ended: 'Ended' };
 

@@ -21,6 +21,8 @@ export const settingsSchema = z.object({
   CHROMIUM_PATH: z.string().optional(),
   /** Addresses or subnets of the reverse proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: z.string().optional(),
+  /** Per user, or per IP address before sign-in. A reconnecting device sends up to 2,000 writes in a burst. */
+  REQUESTS_PER_MINUTE: z.coerce.number('must be a positive whole number').int().positive().default(6000),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
     .default('info'),

@@ -25,3 +25,9 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* Grows with its text, as a multiline TextInput does on phones. */
+textarea {
+  field-sizing: content;
+  max-height: 60vh;
+}

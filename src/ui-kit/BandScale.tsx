@@ -14,7 +14,13 @@ export function BandScale({ segments, marker }: BandScaleShape): ReactNode {
       {segments.map(({ label, caption, tone, share, current }, place) => (
         <View key={place} style={[styles.segment, { flex: share }]}>
           <View style={[styles.bar, { backgroundColor: tones[tone].solid }]} />
-          <Text variant="caption" center quiet={!current} strong={current} style={styles.caption}>
+          <Text
+            variant="caption"
+            center
+            quiet={!current}
+            strong={current}
+            style={[styles.caption, caption.includes(' ') && styles.wrappingCaption]}
+          >
             {caption}
           </Text>
         </View>
@@ -29,6 +35,7 @@ const styles = StyleSheet.create({
   segment: { gap: space.xs },
   bar: { height: 10, marginHorizontal: 1.5, borderRadius: radius.round },
   caption: { fontSize: 12, marginHorizontal: -space.xs },
+  wrappingCaption: { marginHorizontal: space.xs },
   pointer: {
     position: 'absolute',
     top: 0,

@@ -10,7 +10,6 @@ import { newPhone, press, type, visit } from './support';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 // Jest replaces font assets with numeric ids, so there is no file to read.
 jest.mock('@/lib/documents/embed', () => ({ fontAddress: async () => 'data:font/ttf;base64,' }));
 

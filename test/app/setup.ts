@@ -17,8 +17,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({}) }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `plumbline:/${path}`, openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `plumbline:/${path}`,
+  openURL: jest.fn(async () => true),
+}));
 jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { agendaOf } from '@domain/clients/agenda';
+import { countByBand } from '@domain/clients/band-counts';
 import { latestMeasures } from '@domain/clients/measures';
 import { keepUntil } from '@domain/clients/retention';
 import { bradenBody, clientBody, draftBody } from '../support/bodies';
@@ -13,8 +14,8 @@ describe('the agenda', () => {
 
   function listed(fields, assessments = [newest, older]) {
     const agenda = agendaOf([{ ...clientBody(fields), id: 'c' }], assessments, today);
-    return Object.entries(agenda).flatMap(([group, tasks]) =>
-      tasks.map((task) => `${group} ${task.assessment.id}`),
+    return ['due', 'drafts', 'later'].flatMap((group) =>
+      agenda[group].map((task) => `${group} ${task.assessment.id}`),
     );
   }
 
@@ -29,6 +30,15 @@ describe('the agenda', () => {
 
   test('a review that has been begun is listed as its draft', () =>
     expect(listed({ reviewDates: { newest: today } }, [newest, draft])).toEqual(['drafts draft']));
+
+  test('band counts use only each client’s newest result', () => {
+    const { latestResults } = agendaOf(
+      [{ ...clientBody(), id: 'c' }],
+      [newest, { ...older, band: 'mild' }],
+      today,
+    );
+    expect(countByBand(latestResults, 'braden')).toMatchObject([{ band: { key: 'high' }, count: 1 }]);
+  });
 
   test('an archived client is left out', () =>
     expect(listed({ archived: true }, [newest, draft])).toEqual([]));

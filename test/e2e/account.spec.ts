@@ -112,6 +112,7 @@ test('a user edits their profile, signs out a lost phone and changes their passw
   await expect(page.getByText('That is not your current password.')).toBeVisible();
   await field(page, 'Current password').fill(me.password);
   await button(page, 'Change password').click();
+  await expect(page).toHaveURL(/settings$/);
   await row(page, 'Signed-in devices').click();
   await expect(page.getByText('You are not signed in anywhere else.')).toBeVisible();
 });

@@ -53,6 +53,7 @@ atPhoneAndDesktop(() => {
     await field(page, 'Weight').fill('70');
     await complete(page);
     await expect(finalScore(page)).toContainText(/24\.2.*Healthy/);
+    await expect(page.getByText('53.5 to 71.9 kg')).toBeVisible();
     expect((await account.get('/assessments')).items).toEqual([]);
 
     await button(page, 'Save to a client').click();

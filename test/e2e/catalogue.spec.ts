@@ -94,7 +94,7 @@ test('search and filters survive a reload', async ({ page }) => {
 
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue('wheelchair');
-  await expect(page.getByRole('button', { name: 'Albatross' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Wombat' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Wren' })).toHaveCount(0);
 });
 

@@ -43,8 +43,7 @@ test('Acceptance check 8: finishing the last lesson of a 2-hour course adds 2 ho
 
   await button(page, 'Open CPD log').click();
   await expect(page.getByRole('progressbar', { name: /^2 of 20/ }).first()).toBeVisible();
-  await page.getByRole('tab', { name: 'Certificates' }).click();
-  await expect(page.getByText(POSTURE)).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /PDF/ }).and(card(page, POSTURE))).toHaveCount(1);
 });
 
 test('a lesson resumes at the same passage on another device, and counts only time in the foreground', async ({
@@ -174,7 +173,7 @@ test('an admin schedules, moves, runs and publishes a webinar, and a clinician i
   await expect(phone.getByText('Tue 10 Mar, 9:30 am AWST')).toBeVisible();
   await button(phone, 'Register').click();
   await expect(button(phone, 'Cancel registration')).toBeVisible();
-  expect(String(await downloaded(phone, button(phone, 'Add to calendar')))).toContain(
+  expect(String(await downloadBytes(phone, button(phone, 'Add to calendar')))).toContain(
     'DTSTART:20990310T013000Z',
   );
 

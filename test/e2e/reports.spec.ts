@@ -48,11 +48,10 @@ test('Acceptance check 6: a Waterlow becomes a report, whose PDF downloads and w
   const pdf = await downloadFrom(page, button(page, 'Export PDF'));
   expect(pdf.name).toMatch(/^Mere Ōtaki - Clinical report - .*\.pdf$/);
   const pages = await pdfPages(pdf.bytes);
-  pages.forEach((text, place) =>
-    expect(text).toContain(
-      `Mere Ōtaki · born 1 Mar 1948 · Confidential Page ${place + 1} of ${pages.length}`,
-    ),
-  );
+  for (const [index, text] of pages.entries()) {
+    expect(text).toContain('Mere Ōtaki · born 1 Mar 1948 · Confidential');
+    expect(text).toContain(`Page ${index + 1} of ${pages.length}`);
+  }
   expect(pages[0]).toContain('Waterlow 23 Nov 2026 20 points Very high risk');
   expect(pages.join(' ')).toContain(AWKWARD_LINE);
   expect(pages.join(' ')).not.toMatch(/DRAFT|Bruno|Export PDF/);

@@ -11,7 +11,7 @@ export function remote(origin, token?) {
     });
     const text = await reply.text();
     if (!reply.ok) throw new Error(`${method} ${path} answered ${reply.status}: ${text}`);
-    return text && JSON.parse(text);
+    return reply.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text;
   };
   return {
     get: call('GET'),

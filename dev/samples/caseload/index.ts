@@ -31,14 +31,14 @@ function rebooked(
   return Object.fromEntries(late.map(({ id }) => [id, plusDays(today, inDays)]));
 }
 
-async function addClient(api: Caller, sample: SampleClient, place: number, now: Date): Promise<void> {
+async function addClient(api: Caller, sample: SampleClient, index: number, now: Date): Promise<void> {
   const { age, heightCm, seatCm, weights, visits, due, ...profile } = sample;
   const clientId = randomUUID();
   const today = dayOf(now);
   const client = {
     ...profile,
-    identifier: String(20417 + place * 83),
-    dob: plusDays(today, -Math.round(age * 365.25) - 20 - ((place * 97) % 320)),
+    identifier: String(20417 + index * 83),
+    dob: plusDays(today, -Math.round(age * 365.25) - 20 - ((index * 97) % 320)),
     consent: true,
   };
 
@@ -72,7 +72,8 @@ async function addClient(api: Caller, sample: SampleClient, place: number, now: 
     accepted(api.put(path, { updatedAt: now.toISOString(), ...body }));
   await put(`/clients/${clientId}`, {
     ...client,
-    reviewDates: rebooked(assessments, due, today, 16 + place * 2),
+    createdAt: before(now, Math.max(4, ...[...weights, ...visits].map(([daysAgo]) => daysAgo)), 180),
+    reviewDates: rebooked(assessments, due, today, 16 + index * 2),
   });
   for (const measurement of measurements) await put(`/measurements/${randomUUID()}`, measurement);
   for (const { id, ...assessment } of assessments) await put(`/assessments/${id}`, assessment);
@@ -81,6 +82,6 @@ async function addClient(api: Caller, sample: SampleClient, place: number, now: 
 export const caseload: SampleSet = {
   async add({ as, services }) {
     const clients = [...OLDER_ADULTS, ...YOUNGER_PEOPLE];
-    await Promise.all(clients.map((client, place) => addClient(as.clinician, client, place, services.now())));
+    await Promise.all(clients.map((client, index) => addClient(as.clinician, client, index, services.now())));
   },
 };

@@ -1,3 +1,4 @@
+import { roundTo } from '../../numbers';
 import { bandAt, NOT_CLASSIFIED } from '../bands';
 import type { Answers, Band, Instrument } from '../instrument';
 
@@ -33,6 +34,14 @@ const ILLNESS_RISK: [from: number, risk: string][] = [
   [18.5, 'Average'],
 ];
 
+/** The weights whose exact BMI is 18.5 to 24.9, rounded inwards to 0.1 kg. */
+function formatHealthyWeights(heightCm: number): string {
+  const heightSquared = (heightCm / 100) ** 2;
+  const minKg = Math.ceil(roundTo(185 * heightSquared, 4)) / 10;
+  const maxKg = Math.floor(roundTo(249 * heightSquared, 4)) / 10;
+  return `${minKg.toFixed(1)} to ${maxKg.toFixed(1)} kg`;
+}
+
 export const bmi: Instrument = {
   type: 'bmi',
   version: 'bmi_who_2000',
@@ -61,7 +70,10 @@ export const bmi: Instrument = {
   findings(answers) {
     const risk = ILLNESS_RISK.find(([from]) => indexOf(answers) >= from)?.[1];
     const text = risk ?? 'Low, though other clinical problems may be more likely';
-    return [{ label: 'Risk of weight-related illness', text }];
+    return [
+      { label: 'Risk of weight-related illness', text },
+      { label: 'Healthy band at this height', text: formatHealthyWeights(Number(answers.height_cm)) },
+    ];
   },
   consider: (answers) => [bmiDoubt(indexOf(answers)) ?? []].flat(),
 };

@@ -62,4 +62,8 @@ article + article { margin-top: 20pt }
   .product img { width: 100% }
   table { table-layout: auto; font-size: 8.25pt; overflow-wrap: break-word }
   th, td { padding-right: 5pt }
+  .summary thead { display: none }
+  .summary tr { display: flex; flex-wrap: wrap; align-items: baseline; gap: 1pt 9pt; padding: 6pt 0; border-bottom: .5pt solid ${RULE} }
+  .summary td { padding: 0; border: 0 }
+  .summary td:first-child { width: 100%; font-size: 10pt }
 }`;

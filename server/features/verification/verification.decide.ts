@@ -33,7 +33,7 @@ function outcomeOf(before: UserRow, after: UserRow, dealerName: string | null): 
       action: wasVerified ? 'Revoked a dealer' : 'Rejected a dealer application',
       title: wasVerified ? 'Your dealer access has ended' : 'Your dealer application was not approved',
       body: `The supplier’s reason: ${after.dealerReason}`,
-      link: '/settings',
+      link: '/settings/dealer',
     };
   }
   const prices = isVerifiedDealer(after) ? 'You can see prices in the catalogue. ' : '';

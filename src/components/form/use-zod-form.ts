@@ -53,7 +53,7 @@ export function useZodForm<V extends FieldValues>({
 }: Options<V>): Form<V> {
   const [kept, setKept] = useState(() => (keepAs ? (keptTyping.get(keepAs) as DefaultValues<V>) : undefined));
   const submitting = useRef(false);
-  const { control, setValue, getValues, reset, setError, handleSubmit, subscribe } = useForm<V>({
+  const { control, setValue, getValues, reset, setError, handleSubmit, subscribe, trigger } = useForm<V>({
     resolver: zodResolver(schema as ZodType<V, FieldValues>) as Resolver<V>,
     defaultValues: kept ?? defaults,
   });
@@ -71,6 +71,16 @@ export function useZodForm<V extends FieldValues>({
       if (keptTyping.has(keepAs) && !submitting.current) toast.note(i18n.t('form.keptUnsaved'));
     };
   }, [keepAs, subscribe]);
+
+  // react-hook-form revalidates only the edited field, which leaves a cross-field error on the other field.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type, isSubmitted }) => type === 'change' && isSubmitted && void trigger(),
+      }),
+    [subscribe, trigger],
+  );
 
   function showFailure(error: unknown): void {
     const named = Object.entries((error instanceof ApiError && error.fields) || {});

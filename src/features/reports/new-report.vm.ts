@@ -1,6 +1,7 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { summarise } from '@domain/assessments/summary';
+import type { Product } from '@domain/catalogue/product';
 import { useProduct } from '@/features/catalogue/catalogue.api';
 import { errorText } from '@/lib/error-text';
 import { useAppNavigation, type Routes } from '@/lib/routes';
@@ -16,6 +17,7 @@ type NewReport = {
   failure?: string;
   /** The result or product that is being added, in words. */
   subject?: string;
+  product?: Product | null;
   client?: Local<'clients'> | null;
   drafts: ListedReport[];
   /** Takes a draft to add to, or the id of a client to start one for. */
@@ -65,6 +67,7 @@ export function useNewReport({ assessmentId, productId, clientId: namedClient }:
     opening: Boolean(onlyChoice) || status === 'pending' || status === 'success',
     failure: error ? errorText(error) : undefined,
     subject: product?.name ?? (result && summarise(result).headline),
+    product,
     client: client.data,
     drafts,
     open,

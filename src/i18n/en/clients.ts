@@ -30,7 +30,7 @@ export const clients = {
     body: 'Current and archived clients are listed apart.',
     action: 'Show the others',
   },
-  choose: { title: 'Choose a client', body: 'Their scores, trends and timeline will open here.' },
+  choose: { title: 'Choose a client' },
   tabs: {
     label: 'Parts of the record',
     overview: 'Overview',

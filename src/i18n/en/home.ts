@@ -16,6 +16,15 @@ export const home = {
   },
   attention: 'Needs attention',
   recent: 'Recent clients',
+  quickTools: 'Try a tool without saving',
+  caseload: {
+    title: 'Your caseload',
+    hint: 'Choose a client to open their scores and timeline.',
+    latest: 'Latest results',
+    assessed_zero: 'Nobody assessed yet',
+    assessed_one: '{{count}} person assessed',
+    assessed_other: '{{count}} people assessed',
+  },
   upToDate: {
     title: 'You are up to date',
     body: 'Drafts to finish and reviews that fall due will be listed here.',

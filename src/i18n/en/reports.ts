@@ -27,7 +27,8 @@ export const reports = {
   start: {
     addTitle: 'Add to report',
     who: 'Who is the report for?',
-    whoBody: 'Their details, measurements and latest results come straight from their record.',
+    whoBody: 'The client’s details, measurements and latest results come straight from their record.',
+    productBody: 'Its picture, specifications and fit go into the report. Its price never does.',
     chooseClient: 'Choose a client',
     fresh: 'Start a new report',
     freshFor: 'For {{name}}',

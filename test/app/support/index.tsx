@@ -3,16 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApp } from '@app/create-app';
-// Compiling the shell takes long on a cold cache, so it is done here, outside any test's time limit.
-import '@app/navigation/Account';
+// Lazy modules are imported here, so that compiling them on a cold cache counts against no test's timeout.
+import '@app/screens';
 import '@app/navigation/SignedOut';
 import { container } from '@app/navigation/navigator';
 import { beginSession, useStanding } from '@/lib/session';
 import { createFakeApi } from '../../support/fake';
 import { databases, keychain } from './native';
 
-// A screen's code is compiled on first use, which is slow on a cold cache.
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 // Timers that only tidy the query cache must not keep Jest waiting.
 timeoutManager.setTimeoutProvider({

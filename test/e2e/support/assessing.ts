@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { clientBody } from '../../support/bodies';
-import { button } from './test';
+import { button, expect } from './test';
 
 export const store = (account, collection, body) =>
   account.put(`/${collection}/${randomUUID()}`, { ...body, updatedAt: new Date().toISOString() });

@@ -12,14 +12,20 @@ tour('the CPD log, inbox and settings', async ({ page, look }) => {
     await button(page, 'Back').or(button(page, 'Close')).last().click();
   }
 
-  await openAs(page, await sampleAccount('clinician'), '/cpd');
-  await expect(page.getByText('The mat assessment, hands on')).toBeVisible();
+  const clinician = await sampleAccount('clinician');
+  await openAs(page, clinician, '/cpd');
+  await expect(heading(page, 'Activities')).toBeVisible();
   await look('cpd');
   await heading(page, 'Badges').evaluate((title) => title.scrollIntoView());
   await look('cpd-badges');
   await visit('Target and year', 'Target and year', 'cpd-target');
-  await visit('The mat assessment, hands on', 'Edit activity', 'cpd-entry');
-  await visit('Online course', 'Online course', 'cpd-entry-automatic');
+
+  const { items: entries } = await clinician.get('/cpd');
+  for (const source of ['manual', 'course']) {
+    await page.goto(`/cpd/activity/${entries.find((entry) => entry.source === source).id}`);
+    await expect(heading(page, 'What you learned')).toBeVisible();
+    await look(`cpd-entry-${source}`);
+  }
 
   await page.goto('/notifications');
   await expect(page.getByText('More cushions are available to trial')).toBeAttached();

@@ -62,7 +62,12 @@ export function UploadField<V extends FieldValues>({
         return (
           <Row key={url} wrap gap="sm" justify="flex-end" style={styles.file}>
             {kind === 'picture' ? (
-              <Image source={serverUrl(url)} alt="" contentFit="contain" style={styles.thumbnail} />
+              <Image
+                source={serverUrl(url)}
+                accessibilityLabel=""
+                contentFit="contain"
+                style={styles.thumbnail}
+              />
             ) : (
               <IconTile icon={ICONS[kind]} tone="brand" size={44} />
             )}

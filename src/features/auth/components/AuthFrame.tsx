@@ -6,8 +6,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useSize } from '@/lib/layout';
 import { colors, space } from '@/styles';
-import { Logo } from '@/ui-kit/Logo';
-import { Pitch } from './Pitch';
+import { BrandBanner, Pitch } from './Pitch';
 
 type Props = PageHeaderProps & {
   /** Shows the pitch on small screens too. */ pitch?: boolean;
@@ -17,7 +16,7 @@ type Props = PageHeaderProps & {
 /** The frame of every screen outside the main navigation. */
 export function AuthFrame({ pitch, subtitle, children, ...header }: Props): ReactNode {
   const isDesktop = useSize() === 'desktop';
-  const brand = pitch ? <Pitch /> : <Logo />;
+  const brand = pitch ? <Pitch /> : <BrandBanner />;
   return (
     <View role="main" style={styles.frame}>
       {isDesktop && (

@@ -16,11 +16,12 @@ const POINTS = [
   ['learn', 'school-outline'],
 ] as const;
 
-function HangingBob(): ReactNode {
+function HangingBob({ compact }: { compact?: boolean }): ReactNode {
+  const scale = compact ? 0.5 : 1;
   return (
-    <View aria-hidden style={styles.hanging}>
+    <View aria-hidden style={[styles.hanging, compact && styles.compactHanging]}>
       <View style={styles.line} />
-      <Svg width={180} height={190}>
+      <Svg width={180 * scale} height={190 * scale} viewBox="0 0 180 190">
         {[86, 58, 30].map((rx) => (
           <Ellipse
             key={rx}
@@ -70,12 +71,28 @@ export function Pitch({ large }: { large?: boolean }): ReactNode {
   );
 }
 
+/** The short form of `Pitch`, shown above a form on phones and tablets. */
+export function BrandBanner(): ReactNode {
+  const { t } = useTranslation('auth');
+  return (
+    <Hero style={styles.banner}>
+      <HangingBob compact />
+      <Logo color={colors.white} />
+      <Text variant="caption" color={colors.white}>
+        {t('welcome.headline')}
+      </Text>
+    </Hero>
+  );
+}
+
 const styles = StyleSheet.create({
+  banner: { paddingRight: 104 },
   pitch: { gap: space.xxl, padding: 24, justifyContent: 'space-between' },
   large: { flex: 1, padding: 48 },
   words: { maxWidth: 520, marginRight: 150 },
   headline: { fontSize: 40, lineHeight: 48 },
   disc: { padding: 9, borderRadius: radius.field, backgroundColor: 'rgba(255, 255, 255, 0.14)' },
   hanging: { position: 'absolute', top: 0, right: space.xl, height: '72%', alignItems: 'center' },
+  compactHanging: { right: space.sm, height: '96%' },
   line: { flex: 1, width: 2, backgroundColor: colors.white },
 });

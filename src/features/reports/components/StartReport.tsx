@@ -7,11 +7,16 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow, Rows, Summary } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
+import { Column, Row } from '@/components/Stack';
 import { EmptyView } from '@/components/state/EmptyView';
 import { Awaiting } from '@/components/state/Loaded';
 import { Skeleton } from '@/components/state/Skeleton';
+import { Text } from '@/components/Text';
+import { ProductImage } from '@/features/catalogue/components/ProductImage';
 import { ClientPicker } from '@/features/clients/components/ClientPicker';
 import { relativeDay, useToday } from '@/lib/clock';
+import { colors } from '@/styles';
+import { Hero } from '@/ui-kit/Hero';
 import { useNewReport, type Origin } from '../new-report.vm';
 import { SheetGlyph } from './SheetGlyph';
 
@@ -20,7 +25,7 @@ export function StartReport({ from }: { from: Origin }): ReactNode {
   const { t } = useTranslation('reports');
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
-  const { pending, opening, failure, subject, client, drafts, open } = useNewReport(from);
+  const { pending, opening, failure, subject, product, client, drafts, open } = useNewReport(from);
   const startFresh = (): void => (client ? open(client.id) : setChoosing(true));
 
   function choices(): ReactNode {
@@ -39,6 +44,23 @@ export function StartReport({ from }: { from: Origin }): ReactNode {
     }
     return (
       <>
+        <Hero>
+          <Row gap="lg">
+            {product ? (
+              <ProductImage product={product} size={96} />
+            ) : (
+              <IconTile icon="file-document-edit-outline" tone="brand" size={64} />
+            )}
+            <Column fill gap="xs">
+              <Text variant="section" color={colors.white}>
+                {subject ?? client?.displayName ?? t('start.who')}
+              </Text>
+              <Text variant="caption" color={colors.white}>
+                {t(product ? 'start.productBody' : 'start.whoBody')}
+              </Text>
+            </Column>
+          </Row>
+        </Hero>
         <Card onPress={startFresh}>
           <Summary
             leading={<IconTile icon="plus" size={52} />}

@@ -1,0 +1,3 @@
+import type * as adminScreens from '@app/admin';
+
+export const loadAdminScreens = (): Promise<typeof adminScreens> => import('@app/admin');
