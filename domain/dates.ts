@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -15,7 +16,7 @@ const MONTHS = 'january february march april may june july august september octo
 const local = (when: Date | string): Date => (typeof when === 'string' ? parseISO(when) : when);
 
 /** The day on which an instant falls on this device. A day is returned as it is. */
-export const dayOf = (when: Date | string): Day => format(local(when), 'yyyy-MM-dd');
+export const dayOf = (when: Date | string): Day => formatISO(local(when), { representation: 'date' });
 
 export const plusDays = (day: Day, days: number): Day => dayOf(addDays(local(day), days));
 

@@ -35,11 +35,18 @@ export function openDatabase(url: string, log: Logger): Database {
 const bound = new WeakMap<pg.PoolClient, Transaction>();
 const sentAhead = new WeakMap<Transaction, Promise<unknown>[]>();
 
+/** Buffers the statements issued in this tick, so that they reach the socket in one write. */
+function batchWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 /**
  * Sends a statement without waiting for its answer, so that it shares a round trip with the next one.
  * If it fails, so does the transaction.
  */
 export function sendAhead(tx: Transaction, statement: string | pg.QueryConfig): void {
+  batchWrites(tx.$client);
   const answer = tx.$client.query(statement);
   answer.catch(() => undefined);
   sentAhead.get(tx)?.push(answer);
@@ -84,6 +91,7 @@ export async function queryAsOwner<Row extends pg.QueryResultRow>(
   statement: pg.QueryConfig,
 ): Promise<Row[]> {
   const client = await db.$client.connect();
+  batchWrites(client);
   const sent = [
     client.query(beginAs(ownerId)),
     client.query<Row>(statement),

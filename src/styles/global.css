@@ -31,3 +31,12 @@ textarea {
   field-sizing: content;
   max-height: 60vh;
 }
+
+/* A tap would otherwise place a text selection, which forces an extra layout. */
+[role='radio'],
+[role='checkbox'],
+[role='switch'],
+[role='tab'] {
+  -webkit-user-select: none;
+  user-select: none;
+}

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { jest } from '@jest/globals';
+import { crypto as mockCrypto, secureStore as mockSecureStore, sqlite as mockSqlite } from './support/native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -32,6 +33,6 @@ jest.mock('expo-local-authentication', () => ({
   isEnrolledAsync: jest.fn(async () => true),
   authenticateAsync: jest.fn(async () => ({ success: true })),
 }));
-jest.mock('expo-secure-store', () => jest.requireActual('./support/native').secureStore);
-jest.mock('expo-crypto', () => jest.requireActual('./support/native').crypto);
-jest.mock('expo-sqlite', () => jest.requireActual('./support/native').sqlite);
+jest.mock('expo-secure-store', () => mockSecureStore);
+jest.mock('expo-crypto', () => mockCrypto);
+jest.mock('expo-sqlite', () => mockSqlite);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { matchProducts, sortListings } from '@domain/catalogue/browse';
 import { fitOf, sizeVerdicts } from '@domain/catalogue/fit';

@@ -2,10 +2,12 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
+import { scripts } from '../../package.json';
 import { buildServer } from '../../scripts/build-server';
 import { freePort } from './free-port';
 
 const BUNDLE = `.cache/server-${process.env.VITEST_POOL_ID ?? 0}/main.mjs`;
+const NODE_FLAGS = scripts.start.match(/--\S+/g);
 const AUTH_SECRET = randomBytes(32).toString('hex');
 let built;
 
@@ -23,7 +25,7 @@ export async function startProduction(settings) {
     MAIL_FROM: 'hello@plumbline.test',
     ...settings,
   };
-  const child = spawn(process.execPath, [BUNDLE], { env });
+  const child = spawn(process.execPath, [...NODE_FLAGS, BUNDLE], { env });
   const exited = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr])

@@ -6,7 +6,7 @@ import { Refusal } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
 import { users, type UserRow } from '../me/me.tables';
 import { sessions } from './auth.tables';
-import { readAccessToken } from './auth.tokens';
+import { createAccessTokenReader } from './auth.tokens';
 
 /** Who may call a route. `account` also admits a user whose deletion is pending; `dealer` means verified. */
 export type Access = 'public' | 'account' | 'user' | 'dealer' | 'admin';
@@ -35,6 +35,7 @@ function checkAccess(access: Access, user: UserRow): void {
 
 export function guardRoutes(api: Api, services: Services): void {
   const { db, now } = services;
+  const readAccessToken = createAccessTokenReader(services);
   const callerOf = db
     .select({ user: users, generation: sessions.generation, confirmedAt: sessions.confirmedAt })
     .from(sessions)
@@ -55,10 +56,7 @@ export function guardRoutes(api: Api, services: Services): void {
     const { access } = request.routeOptions.config;
     if (!access || access === 'public') return;
 
-    const claims = await readAccessToken(
-      services,
-      request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
-    );
+    const claims = await readAccessToken(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
     const [caller] = claims ? await callerOf.execute(claims) : [];
     if (!claims || !caller || (request.headers[ACCOUNT_HEADER] ?? caller.user.id) !== caller.user.id) {
       throw signInNeeded();

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { createHmac, subtle } from 'node:crypto';
 import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import type { Services } from '@server/lib/services';
@@ -38,10 +39,25 @@ export async function signAccessToken(
     .sign(await signingKey(services));
 }
 
-export async function readAccessToken(services: Services, token: string): Promise<AccessClaims | undefined> {
+type VerifiedClaims = AccessClaims & { exp: number };
+
+async function verifyToken(services: Services, token: string): Promise<VerifiedClaims | undefined> {
   const options = { algorithms: ['HS256'], currentDate: services.now() };
-  return jwtVerify<AccessClaims>(token, await signingKey(services), options).then(
+  return jwtVerify<VerifiedClaims>(token, await signingKey(services), options).then(
     ({ payload }) => payload,
     () => undefined,
   );
+}
+
+/** Caches only the signature check. Expiry is checked here, and revocation by the guard, on every request. */
+export function createAccessTokenReader(
+  services: Services,
+): (token: string) => Promise<AccessClaims | undefined> {
+  const verifiedTokens = new LRUCache<string, VerifiedClaims>({ max: 5000 });
+  return async (token) => {
+    const claims = verifiedTokens.get(token) ?? (await verifyToken(services, token));
+    if (!claims || claims.exp * 1000 <= services.now().getTime()) return undefined;
+    verifiedTokens.set(token, claims);
+    return claims;
+  };
 }

@@ -19,6 +19,8 @@ export function catalogueRoutes(api: Api, { db }: Services): void {
     {
       config: { access: 'user' },
       schema: { querystring: z.object({ after: id.optional() }), response: { 200: paged(productSchema) } },
+      // Rows were validated when written and `columnsFor` selects the fields, so a page is not parsed again.
+      serializerCompiler: () => JSON.stringify,
     },
     async ({ user, query }) => {
       const rows = await activeProducts(db, user, { after: query.after, limit: PAGE_SIZE + 1 });

@@ -1,23 +1,23 @@
 import path from 'node:path';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
 import { UPLOADS, type UploadKind } from '@domain/admin/uploads';
+import { openImage } from '@server/lib/images';
 import type { StoredFile } from './files.queries';
 import { badFile, type ReceivedFile } from './files.receive';
 
 const LONGEST_SIDE = 1600;
-const MOST_MEGAPIXELS = 50;
+const MAX_MEGAPIXELS = 50;
 const LONGEST_NAME = 80;
 
 /** Only the pixels are kept, which drops the camera's location and anything hidden in the file. */
-const redraw = (picture: Buffer): Promise<Buffer> =>
-  sharp(picture, { limitInputPixels: MOST_MEGAPIXELS * 1e6, autoOrient: true })
+const reencodeImage = async (picture: Buffer): Promise<Buffer> =>
+  (await openImage(picture, { limitInputPixels: MAX_MEGAPIXELS * 1e6, autoOrient: true }))
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .webp({ quality: 85 })
     .toBuffer()
     .catch(() => {
       throw badFile(
-        `That picture is damaged or has more than ${MOST_MEGAPIXELS} megapixels. Save it again, smaller.`,
+        `That picture is damaged or has more than ${MAX_MEGAPIXELS} megapixels. Save it again, smaller.`,
       );
     });
 
@@ -32,6 +32,6 @@ export async function checkUpload(kind: UploadKind, { name, content }: ReceivedF
   const type = await fileTypeFromBuffer(content);
   if (!type || !types.includes(type.mime)) throw badFile(`That file is not in ${formats} format.`);
   return kind === 'picture'
-    ? { name: nameWith('webp', name), contentType: 'image/webp', content: await redraw(content) }
+    ? { name: nameWith('webp', name), contentType: 'image/webp', content: await reencodeImage(content) }
     : { name: nameWith(type.ext, name), contentType: type.mime, content };
 }

@@ -78,9 +78,16 @@ function collectionRoutes(api: Api, services: Services, collection: Collection):
     { updatedAt, createdAt, baseWriteId, writeId = randomUUID() }: Envelope,
     body: Body | null,
   ): Promise<void> {
-    const place = { collection, id: request.params.id, ownerId: request.user.id };
-    const sent = { ...place, updatedAt, createdAt, baseWriteId, writeId, body };
-    const { current, epoch } = await applyWrite(services, sent);
+    const { current, epoch } = await applyWrite(services, {
+      collection,
+      id: request.params.id,
+      ownerId: request.user.id,
+      updatedAt,
+      createdAt,
+      baseWriteId,
+      writeId,
+      body,
+    });
     await sendJson(withClock(reply, epoch, now()), JSON.stringify(current));
   }
 

@@ -1,7 +1,7 @@
-import sharp from 'sharp';
 import { colors } from '@domain/brand';
 import { dataAddress } from '@domain/documents/frame';
 import type { Queryable } from '@server/db/database';
+import { openImage } from '@server/lib/images';
 import { describeFile, fileIdOf, readFilePart } from '../files/files.queries';
 
 /** About 300 dots an inch at the size that it is printed. */
@@ -12,7 +12,8 @@ export async function printablePicture(db: Queryable, address: string): Promise<
   const id = fileIdOf(address);
   const file = id && (await describeFile(db, id));
   if (!file) return undefined;
-  const jpeg = await sharp(await readFilePart(db, id, 0, file.size - 1))
+  const image = await openImage(await readFilePart(db, id, 0, file.size - 1));
+  const jpeg = await image
     .resize(PRINTED_WIDTH, PRINTED_WIDTH, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: colors.tealMist })
     .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })

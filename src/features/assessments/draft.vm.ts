@@ -6,6 +6,7 @@ import { toast } from '@/components/toast';
 import { createAutosave, type SaveState } from '@/lib/autosave';
 import { newId } from '@/lib/ids';
 import { useAppNavigation } from '@/lib/routes';
+import { useRecordPrefetch } from '@/lib/sync';
 import { scored, useSaveAssessment, type Unscored } from './assessments.api';
 import type { Opening } from './opening.vm';
 import { createWorksheet, type Entries, type Worksheet } from './worksheet.store';
@@ -66,12 +67,14 @@ function createDraft(
 export function useDraft(opening: Opening): Pick<Draft, 'worksheet' | 'saveState' | 'finish'> {
   const navigation = useAppNavigation();
   const save = useSaveAssessment();
+  const prefetchRecord = useRecordPrefetch();
   const [draft] = useState(() => createDraft(opening, save));
   useEffect(() => draft.watch(), [draft]);
   return {
     ...draft,
     async finish(status) {
       await draft.finish(status);
+      await prefetchRecord('assessments', draft.id);
       navigation.replace('Result', { assessmentId: draft.id });
     },
   };

@@ -55,10 +55,9 @@ export function useLocator({ postcode = '', country: asked }: PlaceSearch, servi
   const offered = withRegion(directory.data ?? [], place?.region, answer.data?.items).filter(
     ({ services }) => !service || services.includes(service),
   );
-  const entries = entriesOf(
-    arrangeDealers(offered, { place, position: position.point, home }),
-    place?.region ?? home,
-  );
+  const entries = awaited
+    ? []
+    : entriesOf(arrangeDealers(offered, { place, position: position.point, home }), place?.region ?? home);
   return {
     postcode,
     country,
@@ -67,7 +66,7 @@ export function useLocator({ postcode = '', country: asked }: PlaceSearch, servi
     namesake: answer.data?.namesake,
     origin: place ?? position.point,
     offered,
-    entries: awaited ? [] : entries,
+    entries,
     awaited,
   };
 }

@@ -32,6 +32,8 @@ type Known = { version: Version; epoch: string };
 /** What the server has said. Records are opened when first asked for and then stay in memory. */
 export class RecordCache {
   private readonly known = new Map(COLLECTIONS.map((collection) => [collection, new Map<string, Known>()]));
+  /** The ids of every loaded record that has belonged to a client, so that a read need not scan the collection. */
+  private readonly idsByClient = new Map<string, Set<string>>();
   private readonly loads = new Map<string, () => Promise<void>>();
   private readonly whole = new Set<Collection>();
   private readonly storedCompletions = remembered(() => this.ports.table.completions());
@@ -49,11 +51,10 @@ export class RecordCache {
   /** Only what has been loaded. */
   list(collection: Collection, { id, clientId }: Scope = {}): Version[] {
     if (id) return [this.find(collection, id) ?? []].flat();
-    const versions: Version[] = [];
-    this.known.get(collection)?.forEach(({ version }) => {
-      if (!clientId || clientIdOf(version) === clientId) versions.push(version);
-    });
-    return versions;
+    if (!clientId) return [...(this.known.get(collection)?.values() ?? [])].map(({ version }) => version);
+    return [...(this.idsByClient.get(clientId) ?? [])]
+      .flatMap((recordId) => this.find(collection, recordId) ?? [])
+      .filter((version) => clientIdOf(version) === clientId);
   }
 
   async load(collection: Collection, scope: Scope = {}): Promise<void> {
@@ -141,6 +142,9 @@ export class RecordCache {
     if (!this.isNews(collection, id, seq, known.epoch)) return [];
     const before = this.list(collection, { id });
     this.known.get(collection)?.set(id, known);
+    const clientId = clientIdOf(known.version);
+    if (clientId)
+      this.idsByClient.set(clientId, (this.idsByClient.get(clientId) ?? new Set<string>()).add(id));
     return [...before, known.version].map((version) => touchOf(collection, version));
   }
 

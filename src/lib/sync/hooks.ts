@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -47,20 +47,34 @@ export function useRecords<C extends Collection>(
   });
 }
 
-/** `null` when there is no such record, or no id. */
-export function useRecord<C extends Collection>(
+function buildRecordQuery<C extends Collection>(
+  engine: SyncEngine,
   collection: C,
   id: string | null | undefined,
-): UseQueryResult<Local<C> | null> {
-  const engine = useEngine();
-  return useQuery({
+): UseQueryOptions<Local<C> | null> {
+  return {
     ...FROM_DEVICE,
     queryKey: readerKey(collection, { id: id || 'none' }, 'one'),
     async queryFn() {
       const [record] = id ? await engine.read(collection, { id }).catch(failing('notRead')) : [];
       return record ?? null;
     },
-  });
+  };
+}
+
+/** `null` when there is no such record, or no id. */
+export function useRecord<C extends Collection>(
+  collection: C,
+  id: string | null | undefined,
+): UseQueryResult<Local<C> | null> {
+  return useQuery(buildRecordQuery(useEngine(), collection, id));
+}
+
+/** Loads a record before navigating to it, so that its screen renders without a loading state. */
+export function useRecordPrefetch(): (collection: Collection, id: string) => Promise<void> {
+  const engine = useEngine();
+  const queryClient = useQueryClient();
+  return (collection, id) => queryClient.prefetchQuery(buildRecordQuery(engine, collection, id));
 }
 
 /** When each client's latest assessment was completed, by the client's id. */

@@ -1,4 +1,11 @@
 export { wipeDevice } from './account-sync';
-export { useLastAssessed, useRecord, useRecords, useRecordWriter, useSyncStatus } from './hooks';
+export {
+  useLastAssessed,
+  useRecord,
+  useRecordPrefetch,
+  useRecords,
+  useRecordWriter,
+  useSyncStatus,
+} from './hooks';
 export { useDropKept, useKeptQuery } from './kept-query';
 export type { Local } from './reading';

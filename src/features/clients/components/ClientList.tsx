@@ -86,6 +86,9 @@ export function ClientList({ view, chosenId, onView, onOpen }: Props): ReactNode
     >
       <PageList
         data={shown}
+        // Index keys let a keystroke update the mounted rows instead of replacing them.
+        keyExtractor={(_client, index) => String(index)}
+        windowSize={3}
         renderItem={({ item }) => (
           <ClientCard client={item} today={today} selected={item.id === chosenId} onOpen={onOpen} />
         )}

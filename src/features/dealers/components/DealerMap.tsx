@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '@/styles';
 import { MAP_COLORS, type MapProps } from '../map/map-props';
 import { MapSurface } from '../map/MapSurface';
 
 /** Without a height, the map takes the room that it is given. */
-export function DealerMap({ height, ...map }: MapProps & { height?: number }): ReactNode {
+export function DealerMap(props: MapProps & { height?: number }): ReactNode {
+  // Redrawing the map is slower than redrawing the list beside it, so the list is painted first.
+  const { height, ...map } = useDeferredValue(props);
   return (
     <View style={[styles.frame, height === undefined ? styles.fill : { height }]}>
       <MapSurface {...map} />

@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { isAnswered } from '@domain/assessments/answers';
 import { colors, radius } from '@/styles';
 import { useWorksheetState } from '../../worksheet.store';
+
+const Step = memo(function Step({ done }: { done: boolean }): ReactNode {
+  return <View style={done ? styles.done : styles.open} />;
+});
 
 /** A dash for each item, filled once it is answered, so that a skipped one shows as a gap. */
 export function Steps(): ReactNode {
@@ -23,8 +27,8 @@ export function Steps(): ReactNode {
       aria-valuenow={answered}
       style={styles.steps}
     >
-      {steps.map((done, place) => (
-        <View key={place} style={done ? styles.done : styles.open} />
+      {steps.map((done, index) => (
+        <Step key={index} done={done} />
       ))}
     </View>
   );
