@@ -4,9 +4,19 @@ const expo = require('eslint-config-expo/flat');
 const PRODUCT = ['./index.ts', './app', './src', './domain', './server'];
 const SHARED_UI = ['./src/components', './src/ui-kit', './src/lib', './src/styles', './src/i18n'];
 
+// TypeScript resolves globals itself. eslint-plugin-import serialises all 1,200 of them for each import it follows.
+function restrictGlobalsToJavaScript(config) {
+  const { globals, ...languageOptions } = config.languageOptions ?? {};
+  if (!globals) return [config];
+  return [
+    { ...config, languageOptions },
+    { files: ['**/*.js'], languageOptions: { globals } },
+  ];
+}
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results', 'screenshots']),
-  expo,
+  expo.flatMap(restrictGlobalsToJavaScript),
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {

@@ -195,6 +195,7 @@ test('all six tools, completed on a phone, are on the timeline in a second brows
   await button(page, 'Done').click();
   await page.getByRole('tab', { name: 'List' }).click();
   await expect(button(page, 'Left heel Pressure injury, stage 2')).toBeVisible();
+  await section(page, 'Past pressure injuries').getByRole('radio').first().click();
   await finish('At risk – secondary prevention/treatment');
 
   await startAssessment(page, 'Custom', 'Seating screen');

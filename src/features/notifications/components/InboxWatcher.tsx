@@ -21,6 +21,8 @@ export function InboxWatcher(): null {
 
   const onChange = useEffectEvent((before: Unread, { count, newest }: Unread) => {
     void queries.invalidateQueries({ queryKey: INBOX_KEY });
+    // The notification may report a change of dealer status.
+    void queries.invalidateQueries({ queryKey: ['me'] });
     if (newest && count > before.count && !covered) toast.note(t('arrived', { title: newest.title }));
   });
 

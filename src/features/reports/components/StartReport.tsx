@@ -89,7 +89,12 @@ export function StartReport({ from }: { from: Origin }): ReactNode {
   }
 
   return (
-    <Page back width="form" title={t(from.productId ? 'start.addTitle' : 'new')} subtitle={subject}>
+    <Page
+      back
+      width="form"
+      title={t(from.productId ? 'start.addTitle' : 'new')}
+      subtitle={drafts.length > 0 ? undefined : subject}
+    >
       {failure !== undefined && <Notice tone="severe" text={failure} />}
       {choices()}
       {choosing && (
