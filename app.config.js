@@ -21,6 +21,12 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: 'au.plumbline.app',
       allowBackup: false,
+      // Libraries declare these for features that the app does not use.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_IMAGES',
+      ],
       adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: TEAL },
     },
     web: { output: 'single', lang: 'en-AU', themeColor: TEAL, favicon: asset('favicon.png') },
@@ -40,6 +46,7 @@ module.exports = ({ projectRoot }) => {
             'Plumbline sorts dealers by distance. Your location stays on this device.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
+          motionUsagePermission: false,
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],

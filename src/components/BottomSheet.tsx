@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { Portal } from 'react-native-paper';
 import { radius } from '@/styles';
@@ -22,8 +22,25 @@ export function BottomSheet({ label, onClose, children }: OverlayProps): ReactNo
 function RisingSheet({ label, onClose, children }: OverlayProps): ReactNode {
   const sheet = useRef<ActionSheetRef>(null);
   useEffect(() => sheet.current?.show(), []);
+
+  // ActionSheet does not remove its own BackHandler listener on unmount, so it would consume every later Back press.
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
   return (
-    <ActionSheet ref={sheet} isModal={false} onClose={onClose} containerStyle={styles.sheet}>
+    <ActionSheet
+      ref={sheet}
+      isModal={false}
+      closeOnPressBack={false}
+      onClose={onClose}
+      containerStyle={styles.sheet}
+    >
       <View aria-modal aria-label={label} style={styles.content}>
         {children}
       </View>
