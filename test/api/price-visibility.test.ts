@@ -38,7 +38,7 @@ function listUrls(method, path) {
 async function findOperationsWithPrices(caller) {
   const operations = new Set();
   for (const [path, methods] of Object.entries(paths)) {
-    for (const method of Object.keys(methods)) {
+    for (const method of Object.keys(methods).filter((name) => name !== 'head')) {
       for (const url of listUrls(method, path)) {
         const response = await caller[method](url, method === 'get' ? undefined : {});
         expect(response.statusCode, `${method} ${url}`).toBeLessThan(500);

@@ -7,6 +7,7 @@ import type { Services } from '@server/lib/services';
 import { codes } from '../auth/auth.tables';
 import { keyedHash } from '../auth/auth.tokens';
 import { users } from '../me/me.tables';
+import { deleteTrialNotifications, listTrialIds } from '../trials/trials.erase';
 
 /** Finds an address in a job's JSON, but not inside a longer one: ann@a.nz must not match joann@a.nz. */
 function wholeAddress(email: string): string {
@@ -24,13 +25,16 @@ export const eraseUser = (
   requested: SQL = isNotNull(users.deletionRequestedAt),
 ): Promise<boolean> =>
   asOwner(services.db, userId, async (tx) => {
+    const trialIds = await listTrialIds(tx, userId);
     const [user] = await tx
       .delete(users)
       .where(and(eq(users.id, userId), requested))
       .returning({ id: users.id, email: users.email });
     if (!user) return false;
     await tx.delete(codes).where(eq(codes.emailHash, keyedHash(services, 'email', user.email)));
-    await tx.execute(sql`SELECT forget_jobs(${`${user.id}|${wholeAddress(user.email)}`})`);
+    await deleteTrialNotifications(tx, trialIds);
+    const jobPattern = [user.id, wholeAddress(user.email), ...trialIds].join('|');
+    await tx.execute(sql`SELECT forget_jobs(${jobPattern})`);
     return true;
   });
 

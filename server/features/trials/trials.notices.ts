@@ -12,6 +12,8 @@ type Envelope = Pick<Trial, 'id' | 'kind' | 'userId' | 'dealerId' | 'dealerName'
 
 type TrialEvent = 'sent' | 'withdrawn' | 'acknowledged' | 'updated' | 'closed';
 
+export const getTrialLink = (trialId: string): string => `/trials/${trialId}`;
+
 function wordsFor(event: TrialEvent, trial: Envelope): { audience: SQL; title: string; body: string } {
   const request = `${trial.kind} request`;
   if (event !== 'sent' && event !== 'withdrawn') {
@@ -36,7 +38,7 @@ export async function tellOf(
   trial: Envelope,
 ): Promise<void> {
   const { audience, title, body } = wordsFor(event, trial);
-  const link = `/trials/${trial.id}`;
+  const link = getTrialLink(trial.id);
   const key = `trial:${trial.id}:${event}:${trial.updatedAt}`;
   await notify(tx, audience, { key, topic: 'trial', title, body, link, sentAt: now() });
   const text = `${body}\n\nSign in to read it:\n${new URL(link, settings.PUBLIC_URL).href}`;
