@@ -1,10 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './server/lib/chromium';
 
 export default defineConfig({
   globalSetup: './test/e2e/support/serve.ts',
   fullyParallel: true,
-  workers: process.env.E2E_WEB_URL ? 1 : '75%',
+  workers: process.env.E2E_WEB_URL ? 1 : Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

@@ -15,7 +15,7 @@ async function makeInstallable(outputDirectory: string): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: outputDirectory,
     globPatterns: ['**/*.{html,js,css,ttf,woff2,png,webp,svg,ico,webmanifest}'],
-    // The default leaves out assets/node_modules, where libraries' fonts and pictures are.
+    // The default excludes assets/node_modules, which holds the libraries' images.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 6e6,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,

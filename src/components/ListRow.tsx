@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   },
   hovered: { backgroundColor: colors.tealMist },
   title: { fontSize: 16 },
-  trailing: { maxWidth: '38%' },
+  trailing: { maxWidth: '45%' },
 });

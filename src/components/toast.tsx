@@ -8,6 +8,8 @@ import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+const SYNC_BANNER_CLEARANCE = 56;
+
 export const toast = {
   done: (text1: string): void => Toast.show({ type: 'success', text1, visibilityTime: 2500 }),
   note: (text1: string): void => Toast.show({ type: 'info', text1 }),
@@ -34,7 +36,7 @@ export function ToastHost(): ReactNode {
   return (
     // It passes touches through, so it never holds up the next tap.
     <View style={styles.host}>
-      <Toast config={config} topOffset={top + space.md} swipeable={false} />
+      <Toast config={config} topOffset={top + SYNC_BANNER_CLEARANCE} swipeable={false} />
     </View>
   );
 }

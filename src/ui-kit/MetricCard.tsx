@@ -21,7 +21,7 @@ export type Metric = {
 export function MetricCard({ icon, title, value, unit, pill, note, onPress }: Metric): ReactNode {
   return (
     <Card gap="sm" onPress={onPress}>
-      <Row gap="sm" align="flex-start" style={styles.heading}>
+      <Row wrap gap="sm" align="flex-start" style={styles.heading}>
         <IconTile icon={icon} size={36} />
         <Column fill gap="none" justify="center" style={styles.words}>
           <Text strong numberOfLines={2} style={styles.title}>
@@ -49,7 +49,7 @@ export function MetricCard({ icon, title, value, unit, pill, note, onPress }: Me
 
 const styles = StyleSheet.create({
   // The heading takes up the slack, so that the figures in a row of cards line up.
-  heading: { flexGrow: 1 },
-  words: { minHeight: 36 },
+  heading: { flexGrow: 1, alignContent: 'flex-start' },
+  words: { minWidth: 72, minHeight: 36 },
   title: { lineHeight: 19 },
 });

@@ -45,7 +45,7 @@ export default function AdminProducts({ navigation }: ScreenProps<'AdminProducts
               <Summary title={product.name} leading={<ProductImage product={product} size={44} />} />
             ),
           },
-          { title: t('products.sku'), sort: 'sku', cell: ({ sku }) => sku },
+          { title: t('products.sku'), sort: 'sku', flex: 1.25, cell: ({ sku }) => sku },
           {
             title: t('products.category'),
             sort: 'category',

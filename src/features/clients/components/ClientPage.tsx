@@ -59,6 +59,7 @@ export function ClientPage({ clientId, tab, onTab }: Props): ReactNode {
   const isPhone = size === 'phone';
   const assess = { label: t('newAssessment'), onPress: () => setAssessing(true) };
   const equip = { label: t('findEquipment'), onPress: () => navigation.navigate('Catalogue', { clientId }) };
+  const equipButton = <Button compact variant="outline" icon="wheelchair-accessibility" {...equip} />;
   const menu = (
     <ClientMenu client={client} file={fileQuery.data} color={isPhone ? undefined : colors.white} />
   );
@@ -81,7 +82,7 @@ export function ClientPage({ clientId, tab, onTab }: Props): ReactNode {
   return (
     <Page
       {...header}
-      actions={isPhone && menu}
+      actions={isPhone ? menu : equipButton}
       footer={
         isPhone && (
           <Row wrap gap="sm">
@@ -104,12 +105,12 @@ export function ClientPage({ clientId, tab, onTab }: Props): ReactNode {
       />
       <VersionsNotice collection="clients" record={client} />
       {client.archived && <ArchivedNotice client={client} />}
-      {isPhone ? (
+      {size !== 'desktop' ? (
         tabs
       ) : (
         <Row wrap justify="space-between">
           <View style={styles.tabs}>{tabs}</View>
-          <Button compact variant="outline" icon="wheelchair-accessibility" {...equip} />
+          {equipButton}
         </Row>
       )}
       <Loaded query={fileQuery}>{panels[tab]}</Loaded>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hoursInWords } from '@domain/cpd/entries';
 import type { MonthHours } from '@domain/cpd/standing';
+import { roundTo } from '@domain/numbers';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -34,7 +35,7 @@ export function MonthChart({ months }: { months: MonthHours[] }): ReactNode {
         {months.map(({ name, hours, interactiveHours }) => (
           <Column key={name} fill gap="xs" align="center">
             <Text strong center allowFontScaling={false} style={styles.label}>
-              {hours > 0 && hours}
+              {hours > 0 && roundTo(hours, 1)}
             </Text>
             <View style={styles.track}>
               <View style={styles.bar}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/Card';
 import { DESTINATIONS } from '@/components/destinations';
 import { Grid } from '@/components/Grid';
@@ -17,13 +17,14 @@ const SHORTCUTS = ['Tools', 'Clients', 'Catalogue', 'Learning', 'Dealers'] as co
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < 360;
   if (useSize() === 'phone') {
     return (
       <Row wrap gap="none" justify="space-between">
         {SHORTCUTS.map((to) => (
           <Touchable key={to} onPress={() => navigation.navigate(to)} style={styles.tile}>
-            <IconTile icon={DESTINATIONS[to]} size={50} />
-            <Text variant="caption" strong>
+            <IconTile icon={DESTINATIONS[to]} size={isNarrow ? 44 : 50} />
+            <Text variant="caption" strong style={isNarrow && styles.narrowLabel}>
               {t(`shortcuts.${to}.label`)}
             </Text>
           </Touchable>
@@ -48,4 +49,7 @@ export function Shortcuts(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', gap: 6, borderRadius: radius.field } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', gap: 6, borderRadius: radius.field },
+  narrowLabel: { fontSize: 12 },
+});

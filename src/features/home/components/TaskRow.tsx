@@ -6,6 +6,7 @@ import { daysBetween, formatShortDay, type Day } from '@domain/dates';
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
+import { useSize } from '@/lib/layout';
 import { useAppNavigation } from '@/lib/routes';
 import { useOpenAssessment } from '../../clients/timeline.vm';
 
@@ -22,6 +23,8 @@ export function TaskRow({
   const openDraft = useOpenAssessment();
   const { name, badge, tone, progress } = summarise(assessment);
   const { type: tool, templateId } = assessment;
+  // A two-part band takes two lines on a phone, which leaves room for the client's name.
+  const pillLabel = useSize() === 'phone' ? badge.replace(' – ', ' –\n') : badge;
 
   function when(day: Day): string {
     if (day > today) return t('task.later', { name, day: formatShortDay(day, today) });
@@ -35,7 +38,7 @@ export function TaskRow({
       leading={<Avatar name={client.displayName} />}
       title={client.displayName}
       subtitle={dueOn ? when(dueOn) : t('task.draft', { name, ...progress })}
-      trailing={<Pill label={badge} tone={tone} />}
+      trailing={<Pill label={pillLabel} tone={tone} />}
       onPress={() =>
         dueOn
           ? navigation.navigate('Assess', { tool, clientId: client.id, ...(templateId && { templateId }) })

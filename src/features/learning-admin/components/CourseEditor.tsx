@@ -9,13 +9,12 @@ import { ChipsField } from '@/components/form/ChipsField';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { SwitchField } from '@/components/form/ToggleField';
 import { Grid } from '@/components/Grid';
 import { optionsOf } from '@/components/options';
 import { EditorPage } from '@/features/admin/components/EditorOf';
-import { UploadField } from '@/features/admin/components/UploadField';
 import { useEditor, useRemoval } from '../editor.vm';
 import { blankLesson, LessonsField } from './LessonsField';
+import { PublishingFields } from './PublishingFields';
 
 const blankCourse = (): CourseEdit => ({
   title: '',
@@ -34,33 +33,11 @@ export function CourseEditor({ saved }: { saved?: CourseEdit & { id: string } })
   const { form, leave } = useEditor('courses', saved?.id, courseEditSchema, () => saved ?? blankCourse());
   const remove = useRemoval('courses');
   const { control } = form;
-  const side = (
-    <>
-      <Card title={t('admin.status')} gap="xs">
-        <SwitchField
-          control={control}
-          name="active"
-          label={t('admin.published')}
-          hint={t('admin.coursePublishedHint')}
-        />
-      </Card>
-      <Card>
-        <UploadField
-          optional
-          kind="picture"
-          control={control}
-          name="coverUrl"
-          label={t('admin.cover')}
-          hint={t('admin.coverHint')}
-        />
-      </Card>
-    </>
-  );
   return (
     <EditorPage
       form={form}
       back={leave}
-      side={side}
+      side={<PublishingFields control={control} publishedHint={t('admin.coursePublishedHint')} />}
       title={t(saved ? 'admin.editCourse' : 'admin.addCourse')}
       subtitle={saved?.title}
       beside={

@@ -9,13 +9,12 @@ import { DateField } from '@/components/form/DateField';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { SwitchField } from '@/components/form/ToggleField';
 import { Grid } from '@/components/Grid';
 import { optionsOf } from '@/components/options';
 import { EditorPage } from '@/features/admin/components/EditorOf';
-import { UploadField } from '@/features/admin/components/UploadField';
 import { newId } from '@/lib/ids';
 import { useEditor } from '../editor.vm';
+import { PublishingFields } from './PublishingFields';
 import { VideoField } from './VideoField';
 
 const blankWebinar = (): WebinarEdit => ({
@@ -40,33 +39,11 @@ export function WebinarEditor({ saved }: { saved?: WebinarEdit & { id: string } 
   const { t } = useTranslation('learning');
   const { form, leave } = useEditor('webinars', saved?.id, webinarEditSchema, () => saved ?? blankWebinar());
   const { control } = form;
-  const side = (
-    <>
-      <Card title={t('admin.status')} gap="xs">
-        <SwitchField
-          control={control}
-          name="active"
-          label={t('admin.published')}
-          hint={t('admin.webinarPublishedHint')}
-        />
-      </Card>
-      <Card>
-        <UploadField
-          optional
-          kind="picture"
-          control={control}
-          name="coverUrl"
-          label={t('admin.cover')}
-          hint={t('admin.coverHint')}
-        />
-      </Card>
-    </>
-  );
   return (
     <EditorPage
       form={form}
       back={leave}
-      side={side}
+      side={<PublishingFields control={control} publishedHint={t('admin.webinarPublishedHint')} />}
       title={t(saved ? 'admin.editWebinar' : 'admin.addWebinar')}
       subtitle={saved?.title}
     >
