@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import '@/i18n';
 import { iconFont } from '@/components/Icon';
 import { ToastHost } from '@/components/toast';
+import { installDoubleClickGuard } from '@/lib/double-click-guard';
 import { HandInsContext, type HandIns } from '@/lib/hand-ins';
 import { connectTo } from '@/lib/http';
 import { watchDevice } from '@/lib/network';
@@ -39,6 +40,7 @@ function Launch(): ReactNode {
 export function createApp(handIns: HandIns): ComponentType {
   void preventAutoHideAsync();
   prepareSurface();
+  installDoubleClickGuard();
   watchDevice();
   connectTo(handIns.serverOrigin, handIns.httpAdapter);
 

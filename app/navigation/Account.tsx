@@ -21,7 +21,8 @@ function Stage({ user }: { user: User }): ReactNode {
   if (!isMember(user)) return <ProfileSetup user={user} />;
   return (
     <MeContext value={user}>
-      <SignedIn />
+      {/* Admin URLs resolve only for admins, so the navigator reads the URL again when that changes. */}
+      <SignedIn key={String(user.role === 'admin')} />
       <InboxWatcher />
     </MeContext>
   );

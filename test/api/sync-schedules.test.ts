@@ -75,6 +75,8 @@ const MOVES = {
   changeClock: ({ device, b }) => (device.skewMs = pick([0, 365 * DAY, -365 * DAY, 3_600_000], b)),
   async backUpOrRestore({ run, b }) {
     if (b % 3 > 0) return;
+    // pg_dump reads one snapshot and a restore stops the servers, so no request may overlap these statements.
+    await Promise.all(run.devices.flatMap((device) => [...device.pendingRequests]));
     if (!run.restore) return void (run.restore = await backUp(api, run.user.id));
     await run.restore();
     await api.sql('UPDATE record_counters SET epoch = gen_random_uuid() WHERE owner_id = $1', [run.user.id]);

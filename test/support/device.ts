@@ -56,6 +56,8 @@ export function newDevice(api) {
     signedOut: false,
     /** Every request that it has tried. */
     calls: [],
+    /** Requests that the server is still handling. They can outlast a failed cycle. */
+    pendingRequests: new Set(),
     network: (_config, deliver) => deliver(),
     skewMs: 0,
     room: KEY_VALUE_CHARACTERS,
@@ -94,13 +96,17 @@ export function newDevice(api) {
 
       async function deliver(config) {
         const { method, url, params: query, data: body } = config;
-        const reply = await api.app.inject({
-          method,
-          url: `/api${url}`,
-          query,
-          body,
-          headers: config.headers.toJSON(),
-        });
+        const request = Promise.resolve(
+          api.app.inject({
+            method,
+            url: `/api${url}`,
+            query,
+            body,
+            headers: config.headers.toJSON(),
+          }),
+        );
+        device.pendingRequests.add(request);
+        const reply = await request.finally(() => device.pendingRequests.delete(request));
         return { config, status: reply.statusCode, headers: reply.headers, data: reply.body };
       }
       const http = createHttpClient({

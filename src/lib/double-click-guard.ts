@@ -1,0 +1,2 @@
+/** On phones, the stack transition absorbs the second tap. */
+export function installDoubleClickGuard(): void {}
