@@ -42,7 +42,7 @@ export const catalogue = {
     choose: 'Match to a client',
     another: 'Change client',
     title: 'Matched to {{name}}',
-    hint: 'Press a measure or need to change it',
+    hint: 'Press a detail to change it',
     hintChanged: 'With your changes, which are not saved to the record',
     stop: 'Stop matching',
     gone: 'That client is no longer on this account, so nothing is matched.',
