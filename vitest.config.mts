@@ -1,11 +1,19 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+const resolveDirectory = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
 
 export default defineConfig({
-  resolve: { alias: { '@': folder('src'), '@domain': folder('domain'), '@server': folder('server') } },
+  resolve: {
+    alias: {
+      '@': resolveDirectory('src'),
+      '@domain': resolveDirectory('domain'),
+      '@server': resolveDirectory('server'),
+    },
+  },
   test: {
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { extends: true, test: { name: 'domain', include: ['test/domain/**/*.test.ts'], isolate: false } },
       {

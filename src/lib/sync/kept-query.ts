@@ -39,7 +39,7 @@ export function useKeptQuery<T, Shown = T>({
       try {
         if (!onlineManager.isOnline()) throw unreachable();
         const answer = await queryFn();
-        void cache.setNote(name, answer).catch(ignore);
+        await cache.setNote(name, answer).catch(ignore);
         return answer;
       } catch (error) {
         if (isWithdrawn(error)) await cache.dropNote(name).catch(ignore);

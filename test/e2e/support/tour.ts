@@ -1,7 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { findAccessibilityViolations } from './accessibility';
 import { expect, SIZES, test } from './test';
 
-const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALL_PHONE = { width: 320, height: 640 };
 
 async function settled(page) {
@@ -34,11 +33,7 @@ export function tour(title, walk) {
           await page.screenshot({ path: `screenshots/${name}-${size}.png` });
           return;
         }
-        const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).setLegacyMode().analyze();
-        const found = violations.flatMap(({ id, nodes }) =>
-          nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
-        );
-        expect.soft(found, name).toEqual([]);
+        expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
       }
       await walk({ page, context, anotherDevice, look, size });
     });
