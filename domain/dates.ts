@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
@@ -22,9 +21,12 @@ export const plusDays = (day: Day, days: number): Day => dayOf(addDays(local(day
 
 export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(local(to), local(from));
 
-/** Completed years. Noon keeps old daylight-saving changes at midnight out of it. */
-export const ageOn = (dob: Day, day: Day): number =>
-  differenceInYears(local(`${day}T12:00`), local(`${dob}T12:00`));
+/** Completed years, from the calendar days alone, so that no time zone is involved. */
+export function ageOn(dob: Day, day: Day): number {
+  const yearDifference = Number(day.slice(0, 4)) - Number(dob.slice(0, 4));
+  const isBeforeBirthday = day.slice(5) < dob.slice(5);
+  return Math.max(0, isBeforeBirthday ? yearDifference - 1 : yearDifference);
+}
 
 /** 7 Jan 2027 */
 export const formatDay = (when: Date | string): string => format(local(when), 'd MMM yyyy');
