@@ -59,3 +59,9 @@ export const paged = <T extends z.ZodType>(
   item: T,
 ): z.ZodObject<{ items: z.ZodArray<T>; next: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), next: z.string().nullable() });
+
+/** The top-level message of a validation error: the field's own when only one field failed. */
+export function summariseFieldErrors(fields: Record<string, string>): string {
+  const [first, ...rest] = Object.values(fields);
+  return first && rest.length === 0 ? first : 'Some details need correcting.';
+}

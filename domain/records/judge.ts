@@ -1,3 +1,4 @@
+import { summariseFieldErrors } from '../schema';
 import {
   bodyOf,
   clientIdOf,
@@ -55,8 +56,7 @@ const refuse = (status: Refused['status'], code: Refused['code'], message: strin
 });
 
 function invalid(fields: Record<string, string>): Refused {
-  const [first = '', ...more] = Object.values(fields);
-  return { ...refuse(422, 'invalid', more.length > 0 ? 'Some details need correcting.' : first), fields };
+  return { ...refuse(422, 'invalid', summariseFieldErrors(fields)), fields };
 }
 
 function parentsOf({ collection, body }: Write): Ref[] {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import type { Paged } from '@domain/schema';
+import { id, type Paged } from '@domain/schema';
 
-export const idParams = z.object({ id: z.uuid() });
+export const idParams = z.object({ id });
 
 /** Makes a page from rows fetched with a limit of `size + 1`. The spare row only shows that more follow. */
 export function pageOf<T>(rows: T[], size: number, cursorOf: (last: T) => string): Paged<T> {

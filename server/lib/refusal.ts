@@ -1,8 +1,12 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { summariseFieldErrors } from '@domain/schema';
 
-/** A refusal that the caller is meant to read. It is sent as `{ code, message, fields? }`. */
+/** A refusal that the caller is meant to read. It is sent as `{ code, message, fields?, reason? }`. */
 export class Refusal extends Error {
+  /** Narrows `code` for callers that need the distinction. */
+  reason?: string;
+
   constructor(
     readonly statusCode: number,
     readonly code: string,
@@ -16,15 +20,8 @@ export class Refusal extends Error {
 export const notFound = (what: string): Refusal =>
   new Refusal(404, 'not_found', `That ${what} was not found.`);
 
-export function invalid(fields: Record<string, string>): Refusal {
-  const [only, ...more] = Object.values(fields);
-  return new Refusal(
-    422,
-    'invalid',
-    only && more.length === 0 ? only : 'Some details need correcting.',
-    fields,
-  );
-}
+export const invalid = (fields: Record<string, string>): Refusal =>
+  new Refusal(422, 'invalid', summariseFieldErrors(fields), fields);
 
 /** The row, or a 404. */
 export function found<T>(row: T | null | undefined, what: string): T {
@@ -50,7 +47,7 @@ function refusalFor(error: FastifyError): Refusal | undefined {
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const refusal = refusalFor(error);
   if (!refusal) request.log.error({ err: error }, 'request failed');
-  const { statusCode, code, message, fields } =
+  const { statusCode, code, message, fields, reason } =
     refusal ?? new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
-  return reply.code(statusCode).type('application/json').send({ code, message, fields });
+  return reply.code(statusCode).type('application/json').send({ code, message, fields, reason });
 }

@@ -5,6 +5,7 @@ export class ApiError extends Error {
     message: string,
     readonly status?: number,
     readonly fields?: Record<string, string>,
+    readonly reason?: string,
   ) {
     super(message);
   }

@@ -19,7 +19,7 @@ export type HttpOptions = {
   vault: TokenVault;
   adapter?: AxiosAdapter;
   exclusively<T>(name: string, work: () => Promise<T>): Promise<T>;
-  onSessionEnded(accountId: string): void;
+  onSessionEnded(accountId: string, error: ApiError): void;
 };
 
 export type HttpClient = {
@@ -38,12 +38,13 @@ function judge<T>(reply: AxiosResponse<T>): AxiosResponse<T> {
   const { responseType } = reply.config;
   const text =
     responseType === 'arraybuffer' ? new TextDecoder().decode(reply.data as ArrayBuffer) : reply.data;
-  const { code, message, fields } = (responseType ? JSON.parse(String(text)) : text) ?? {};
+  const { code, message, fields, reason } = (responseType ? JSON.parse(String(text)) : text) ?? {};
   if (typeof code !== 'string' || typeof message !== 'string') throw unreachable(reply.status);
-  throw new ApiError(code, message, reply.status, fields);
+  throw new ApiError(code, message, reply.status, fields, reason);
 }
 
-const needsSignIn = (error: unknown): boolean => error instanceof ApiError && error.code === 'sign_in_needed';
+const needsSignIn = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.code === 'sign_in_needed';
 
 export function createHttpClient({
   origin,
@@ -77,7 +78,7 @@ export function createHttpClient({
         await vault.write(tokens);
         return tokens.accessToken;
       } catch (error) {
-        if (needsSignIn(error)) onSessionEnded(accountId);
+        if (needsSignIn(error)) onSessionEnded(accountId, error);
         throw error;
       }
     });

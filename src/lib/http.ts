@@ -1,10 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { AxiosAdapter, AxiosRequestConfig } from 'axios';
 import type { Paged } from '@domain/schema';
+import { ApiError } from './api-error';
 import { createHttpClient, type HttpClient } from './http-client';
 import { exclusively } from './locks';
 import { forgetSession, useStanding } from './session';
 import { settleSignOut } from './sign-out-notice';
+import { eraseCachedData } from './sync/wipe';
 import { tokenVault } from './token-vault';
 
 let serverOrigin = '';
@@ -19,6 +21,13 @@ export function deliverSignOut(): void {
   });
 }
 
+async function handleSessionEnded(accountId: string, { reason }: ApiError): Promise<void> {
+  if (useStanding.getState().user?.id !== accountId) return;
+  await forgetSession({ expired: true });
+  // Other endings keep the cache, because after a server restore it can hold the only copy of a record.
+  if (reason === 'revoked') await eraseCachedData(accountId);
+}
+
 export function connectTo(origin: string, adapter?: AxiosAdapter): void {
   serverOrigin = origin;
   client = createHttpClient({
@@ -26,9 +35,7 @@ export function connectTo(origin: string, adapter?: AxiosAdapter): void {
     adapter,
     vault: tokenVault,
     exclusively,
-    onSessionEnded(accountId) {
-      if (useStanding.getState().user?.id === accountId) void forgetSession({ expired: true });
-    },
+    onSessionEnded: (accountId, error) => void handleSessionEnded(accountId, error),
   });
   onlineManager.subscribe(deliverSignOut);
   deliverSignOut();

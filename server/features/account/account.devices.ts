@@ -1,7 +1,8 @@
 import { parse } from 'bowser';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { desc, eq, ne } from 'drizzle-orm';
 import type { Device } from '@domain/accounts/security';
 import type { Queryable } from '@server/db/database';
+import { revokeSessions } from '@server/features/auth/auth.sessions';
 import { sessions } from '../auth/auth.tables';
 
 const MOST_LISTED = 100;
@@ -33,11 +34,9 @@ export async function devicesOf(db: Queryable, userId: string, currentId: string
   }));
 }
 
-export async function signOutDevice(db: Queryable, userId: string, id: string): Promise<boolean> {
-  const { rowCount } = await db.delete(sessions).where(and(eq(sessions.userId, userId), eq(sessions.id, id)));
-  return rowCount === 1;
-}
+export const signOutDevice = async (db: Queryable, userId: string, id: string): Promise<boolean> =>
+  (await revokeSessions(db, userId, eq(sessions.id, id))) === 1;
 
 export async function signOutOtherDevices(db: Queryable, userId: string, currentId: string): Promise<void> {
-  await db.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, currentId)));
+  await revokeSessions(db, userId, ne(sessions.id, currentId));
 }

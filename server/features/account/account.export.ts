@@ -1,6 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { COLLECTIONS, type Collection } from '@domain/records/collections';
 import { asOwner, type Database } from '@server/db/database';
+import { versionsWhere } from '@server/features/records/records.queries';
 import type { Services } from '@server/lib/services';
 import { badgesOf, certificatesOf } from '../cpd/cpd.queries';
 import { enrolments } from '../learning/learning.tables';
@@ -35,13 +36,7 @@ async function* recordsWithHistory(
       const history = await tx
         .select()
         .from(recordVersions)
-        .where(
-          and(
-            eq(recordVersions.ownerId, ownerId),
-            eq(recordVersions.collection, collection),
-            inArray(recordVersions.id, ids),
-          ),
-        )
+        .where(versionsWhere(ownerId, collection, ids))
         .orderBy(recordVersions.seq);
       return (await readRecords(tx, ownerId, collection, { ids })).map((record) => ({
         ...record,

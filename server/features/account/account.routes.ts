@@ -12,7 +12,7 @@ import { notFound, Refusal } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
 import { dropCookie } from '../auth/auth.cookie';
 import { checkPassword, hashPassword } from '../auth/auth.passwords';
-import { endAllSessions } from '../auth/auth.sessions';
+import { revokeSessions } from '../auth/auth.sessions';
 import { countAttempt } from '../auth/auth.throttle';
 import { toUser, updateUser } from '../me/me.queries';
 import { devicesOf, signOutDevice, signOutOtherDevices } from './account.devices';
@@ -74,7 +74,7 @@ export function accountRoutes(api: Api, services: Services): void {
       const deletionRequestedAt = now();
       const flagged = await inTransaction(db, async (tx) => {
         const user = await updateUser(tx, request.user.id, { deletionRequestedAt });
-        await endAllSessions(tx, user.id);
+        await revokeSessions(tx, user.id);
         await queueMail(tx, deletionRequestedMail(user, settings, deletionRequestedAt));
         return user;
       });

@@ -22,7 +22,8 @@ declare module 'fastify' {
   }
 }
 
-export const signInNeeded = (): Refusal => new Refusal(401, 'sign_in_needed', 'Sign in again to carry on.');
+export const signInNeeded = (reason?: 'revoked'): Refusal =>
+  Object.assign(new Refusal(401, 'sign_in_needed', 'Sign in again to carry on.'), { reason });
 
 function checkAccess(access: Access, user: UserRow): void {
   if (access !== 'account' && user.deletionRequestedAt) {

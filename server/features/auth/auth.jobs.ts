@@ -4,7 +4,9 @@ import type { Job } from '@server/lib/jobs';
 import { userByEmail } from '../me/me.queries';
 import { CODE_MINUTES, issueCode, type CodeRequest } from './auth.codes';
 import { SESSION_IDLE_DAYS } from './auth.sessions';
-import { codes, sessions, throttles, type CodePurpose } from './auth.tables';
+import { codes, revokedTokens, sessions, throttles, type CodePurpose } from './auth.tables';
+
+const REVOKED_TOKEN_RETENTION_DAYS = 730;
 
 const USES: Record<CodePurpose, string> = {
   signup: 'finish creating your account',
@@ -46,6 +48,9 @@ export const sweepExpired: Job = {
   async run({ db, now }) {
     await db.delete(codes).where(lt(codes.expiresAt, now()));
     await db.delete(throttles).where(lt(throttles.resetsAt, now()));
+    await db
+      .delete(revokedTokens)
+      .where(lt(revokedTokens.revokedAt, subDays(now(), REVOKED_TOKEN_RETENTION_DAYS)));
     await db.delete(sessions).where(lt(sessions.refreshedAt, subDays(now(), SESSION_IDLE_DAYS)));
   },
 };

@@ -22,7 +22,7 @@ import { cookieToken, deliverPair, dropCookie } from './auth.cookie';
 import { signInNeeded } from './auth.guard';
 import { sendCode } from './auth.jobs';
 import { checkPassword, hashPassword } from './auth.passwords';
-import { endAllSessions, endSession, rotateSession, startSession } from './auth.sessions';
+import { endSession, isTokenRevoked, revokeSessions, rotateSession, startSession } from './auth.sessions';
 import { countAttempt } from './auth.throttle';
 
 const config = { access: 'public' } as const;
@@ -96,14 +96,15 @@ export function authRoutes(api: Api, services: Services): void {
     const passwordHash = await hashPassword(body.password);
     await inTransaction(db, async (tx) => {
       await updateUser(tx, user.id, { passwordHash });
-      await endAllSessions(tx, user.id);
+      await revokeSessions(tx, user.id);
     });
     return signIn(reply, user);
   });
 
   api.post('/auth/refresh', { config, schema: { body: tokenBody, response } }, async (request, reply) => {
-    const pair = await rotateSession(services, request.body?.refreshToken ?? cookieToken(request) ?? '');
-    if (!pair) throw signInNeeded();
+    const token = request.body?.refreshToken ?? cookieToken(request) ?? '';
+    const pair = await rotateSession(services, token);
+    if (!pair) throw signInNeeded((await isTokenRevoked(services, token)) ? 'revoked' : undefined);
     return deliverPair(reply, settings, pair);
   });
 

@@ -1,12 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Grant } from '@domain/accounts/credentials';
 import { inTransaction, type Queryable } from '@server/db/database';
 import type { Services } from '@server/lib/services';
 import { toUser } from '../me/me.queries';
 import { users, type UserRow } from '../me/me.tables';
-import { refreshTokens, sessions } from './auth.tables';
+import { refreshTokens, revokedTokens, sessions } from './auth.tables';
 import { keyedHash, signAccessToken } from './auth.tokens';
 
 export const SESSION_IDLE_DAYS = 90;
@@ -99,6 +99,20 @@ export async function endSession(services: Services, token: string): Promise<voi
   if (shown) await db.delete(sessions).where(eq(sessions.id, shown.sessionId));
 }
 
-export async function endAllSessions(db: Queryable, userId: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.userId, userId));
+/** Ends the user's sessions that match `filter`, and records their tokens for `isTokenRevoked`. Returns the count. */
+export async function revokeSessions(db: Queryable, userId: string, filter?: SQL): Promise<number> {
+  const { rows } = await db.execute(sql`
+    WITH ended AS (
+      DELETE FROM ${sessions} WHERE ${and(eq(sessions.userId, userId), filter)} RETURNING id, generation
+    ), recorded AS (
+      -- A device that lost a refresh response still holds the previous generation.
+      INSERT INTO ${revokedTokens} (hash)
+      SELECT hash FROM ${refreshTokens} AS token JOIN ended ON ended.id = token.session_id
+      WHERE token.generation >= ended.generation - 1
+    )
+    SELECT id FROM ended`);
+  return rows.length;
 }
+
+export const isTokenRevoked = async (services: Services, token: string): Promise<boolean> =>
+  (await services.db.$count(revokedTokens, eq(revokedTokens.hash, tokenHash(services, token)))) > 0;

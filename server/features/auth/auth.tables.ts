@@ -54,3 +54,9 @@ export const throttles = pgTable('throttles', {
   count: integer().notNull(),
   resetsAt: moment().notNull(),
 });
+
+/** Refresh tokens of sessions that were ended from another device. A row has no link to its user. */
+export const revokedTokens = pgTable('revoked_tokens', {
+  hash: text().primaryKey(),
+  revokedAt: moment().notNull().defaultNow(),
+});

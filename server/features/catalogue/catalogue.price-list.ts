@@ -1,8 +1,8 @@
-import { stringify } from 'csv-stringify/sync';
 import { CATEGORIES } from '@domain/catalogue/categories';
 import { ON_APPLICATION, priceIn, type Currency } from '@domain/catalogue/money';
 import type { Product } from '@domain/catalogue/product';
 import { compareNames } from '@domain/text';
+import { formatCsv } from '@server/lib/csv';
 
 export function priceListCsv(products: Product[], currency: Currency): string {
   const rows = [...products]
@@ -13,11 +13,5 @@ export function priceListCsv(products: Product[], currency: Currency): string {
       CATEGORIES[product.category],
       priceIn(product, currency)?.toFixed(2) ?? ON_APPLICATION,
     ]);
-  // Excel needs the byte-order mark to read macrons, and would run a name that starts with "=".
-  return stringify([['SKU', 'Product', 'Category', `Price (${currency} ex GST)`], ...rows], {
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-  });
+  return formatCsv([['SKU', 'Product', 'Category', `Price (${currency} ex GST)`], ...rows]);
 }

@@ -4,7 +4,7 @@ import type { Body, Collection, Meta, Stored } from '@domain/records/collections
 import { stampAfter } from '@domain/records/merge';
 import type { Queryable, Transaction } from '@server/db/database';
 import { keep, takeSeq } from './records.store';
-import { records } from './records.tables';
+import { records, recordVersions } from './records.tables';
 
 // How other features reach an owner's records. Each of these needs a transaction from `asOwner`.
 
@@ -17,6 +17,13 @@ export const recordsWhere = (ownerId: string, collection: Collection, filter: Fi
     eq(records.deleted, false),
     filter.clientId ? eq(records.clientId, filter.clientId) : undefined,
     filter.ids && inArray(records.id, filter.ids),
+  );
+
+export const versionsWhere = (ownerId: string, collection: Collection, ids: string[]): SQL | undefined =>
+  and(
+    eq(recordVersions.ownerId, ownerId),
+    eq(recordVersions.collection, collection),
+    inArray(recordVersions.id, ids),
   );
 
 export async function readRecords<C extends Collection>(

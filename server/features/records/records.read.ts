@@ -5,7 +5,7 @@ import { searchWords } from '@domain/text';
 import { asOwner, queryAsOwner, type Database } from '@server/db/database';
 import { pageOf } from '@server/lib/paging';
 import { found } from '@server/lib/refusal';
-import { readRecord } from './records.queries';
+import { readRecord, versionsWhere } from './records.queries';
 import { takeSeq } from './records.store';
 import { recordVersions } from './records.tables';
 
@@ -94,9 +94,7 @@ export const listVersions = (
       .from(recordVersions)
       .where(
         and(
-          eq(recordVersions.ownerId, ownerId),
-          eq(recordVersions.collection, collection),
-          eq(recordVersions.id, id),
+          versionsWhere(ownerId, collection, [id]),
           after ? lt(recordVersions.seq, after) : undefined,
           conflict === undefined ? undefined : eq(recordVersions.conflict, conflict),
         ),

@@ -14,6 +14,7 @@ import { envelopeSchema, rulesOf, type Envelope } from '@domain/records/rules';
 import { id, instant, line, paged } from '@domain/schema';
 import { asOwner } from '@server/db/database';
 import type { Api } from '@server/lib/feature';
+import { idParams as params } from '@server/lib/paging';
 import { found } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
 import { readRecord } from './records.queries';
@@ -24,7 +25,7 @@ import { applyWrite, settleConflict } from './records.write';
 const COMPRESS_FROM_BYTES = 64 * 1024;
 
 const config = { access: 'user' } as const;
-const params = z.object({ id });
+
 const cursor = z.coerce.number().int().min(0);
 
 const metaSchema = z.object({

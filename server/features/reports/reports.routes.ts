@@ -3,12 +3,13 @@ import * as z from 'zod';
 import { snapshotSchema } from '@domain/reports/snapshot';
 import { id } from '@domain/schema';
 import type { Api } from '@server/lib/feature';
+import { idParams as params } from '@server/lib/paging';
 import { sendPdf } from '@server/lib/papers';
 import type { Services } from '@server/lib/services';
 import { clientRecordPdf, issueReport, reportPdf, type NamedPdf } from './reports.pdfs';
 
 const config = { access: 'user' } as const;
-const params = z.object({ id });
+
 const seen = z.object({ writeId: id, snapshot: snapshotSchema }).partial().nullish();
 
 const send = (reply: FastifyReply, { name, content }: NamedPdf): FastifyReply =>

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { id, paged } from '@domain/schema';
 import { trialAnswerSchema, trialFilterSchema, trialRequestSchema, trialSchema } from '@domain/trials/trial';
+import { countAttempt } from '@server/features/auth/auth.throttle';
 import type { Api } from '@server/lib/feature';
 import { idParams as params, pageOf } from '@server/lib/paging';
 import type { Services } from '@server/lib/services';
@@ -9,6 +10,8 @@ import { listTrials, readTrial } from './trials.queries';
 import { sendTrial } from './trials.send';
 
 const PAGE_SIZE = 50;
+// Each request mails all of a dealer's staff.
+const MAX_REQUESTS_PER_HOUR = 60;
 
 const cursor = z
   .string()
@@ -36,7 +39,14 @@ export function trialRoutes(api: Api, services: Services): void {
   api.put(
     '/trial-requests/:id',
     { config: { access: 'user' }, schema: { params, body: trialRequestSchema, response } },
-    (request) => sendTrial(services, request.user, request.params.id, request.body),
+    async (request) => {
+      await countAttempt(services, {
+        name: `trial requests ${request.user.id}`,
+        most: MAX_REQUESTS_PER_HOUR,
+        minutes: 60,
+      });
+      return sendTrial(services, request.user, request.params.id, request.body);
+    },
   );
 
   api.patch(

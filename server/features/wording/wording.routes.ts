@@ -6,6 +6,7 @@ import {
   unknownWordingKeys,
   wordingSchema,
 } from '@domain/assessments/wording-schema';
+import { inTransaction } from '@server/db/database';
 import type { Api } from '@server/lib/feature';
 import { invalid } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
@@ -29,7 +30,7 @@ export function wordingRoutes(api: Api, { db }: Services): void {
         const message = `${TOOLS[tool]} has no such item or option.`;
         throw invalid(Object.fromEntries(unknown.map((path) => [path, message])));
       }
-      return db.transaction(async (tx) => {
+      return inTransaction(db, async (tx) => {
         await saveWording(tx, tool, body);
         await logChange(tx, {
           adminId: user.id,

@@ -71,9 +71,9 @@ export const settings = {
     signOutOne: 'Sign out {{name}}',
     signOutOthers: 'Sign out all other devices',
     confirmBody:
-      'Signing in will be needed there again. Work that has not been sent stays on the device until then.',
+      'The device erases its copy of your records when it next connects. Work that it has not sent stays encrypted until you sign in there again.',
     signedOut: 'Signed out',
-    note: 'If you do not recognise a device, change your password.',
+    note: 'Sign out a lost device to take your records off it. If you do not recognise a device, change your password.',
   },
   export: {
     title: 'Download all my data',
@@ -91,7 +91,8 @@ export const settings = {
       '{{count}} changes have not reached the server, and the download will lack them until they do.',
     effectsTitle: '2. Know what happens',
     now: 'Straight away',
-    nowDetail: 'Every device is signed out, this one is wiped, and we confirm by email.',
+    nowDetail:
+      'This device is wiped, and we confirm by email. Other devices are signed out and erase their copy when they next connect.',
     grace: 'For up to {{days}} days',
     graceDetail: 'Sign in to cancel, unless the supplier has already carried out your request.',
     then: 'By {{day}}',

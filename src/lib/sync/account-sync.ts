@@ -7,10 +7,9 @@ import { newId } from '../ids';
 import { exclusively } from '../locks';
 import { useStanding } from '../session';
 import { openTabLine } from '../tabs';
-import { eraseKey, openCipher } from './account-key';
-import { eraseCacheTable, openCacheTable } from './cache-table';
+import { openCipher } from './account-key';
+import { openCacheTable } from './cache-table';
 import { SyncEngine } from './engine';
-import { outboxKeys } from './outbox';
 import type { Touch } from './ports';
 import { refreshReaders } from './readers';
 import { remembered } from './remembered';
@@ -73,22 +72,4 @@ export function createAccountSync(accountId: string, queryClient: QueryClient): 
   }
 
   return { engine, start };
-}
-
-/**
- * Erases a signed-out account's records, kept queries and documents from this device.
- * With `keepUnsent`, writes that never reached the server stay, with their key, for the account's return.
- */
-export async function wipeDevice(accountId: string, { keepUnsent = false } = {}): Promise<void> {
-  async function eraseOutboxAndKey(): Promise<void> {
-    const unsent = await outboxKeys(AsyncStorage, accountId);
-    if (keepUnsent && unsent.length > 0) return;
-    if (unsent.length > 0) await AsyncStorage.multiRemove(unsent);
-    await eraseKey(accountId);
-  }
-  await Promise.all([
-    eraseCacheTable(accountId),
-    eraseDocuments(),
-    exclusively(`outbox ${accountId}`, eraseOutboxAndKey),
-  ]);
 }

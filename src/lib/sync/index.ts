@@ -1,4 +1,4 @@
-export { wipeDevice } from './account-sync';
+export { wipeDevice } from './wipe';
 export {
   useLastAssessed,
   useRecord,

@@ -1,8 +1,8 @@
-import { stringify } from 'csv-stringify/sync';
 import writeExcelFile from 'write-excel-file/node';
 import { writeCell, type SheetColumn } from '@domain/admin/cells';
 import type { SheetFormat } from '@domain/admin/imports';
 import { colors } from '@domain/brand';
+import { formatCsv } from '@server/lib/csv';
 import type { Fields } from './subject';
 
 export const GUIDE_SHEET = 'How to fill it in';
@@ -13,15 +13,6 @@ const BLANK_ROWS = 1000;
 type Rows = (string | number)[][];
 
 const heading = (value: string) => ({ value, fontWeight: 'bold', backgroundColor: colors.tealTint }) as const;
-
-// Excel needs the byte-order mark to read macrons, and would run text that starts with "=".
-const csv = (columns: SheetColumn[], rows: Rows): string =>
-  stringify([columns.map((column) => column.heading), ...rows], {
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n\t;]/,
-  });
 
 function workbook(name: string, columns: SheetColumn[], rows: Rows): Promise<Buffer> {
   // The text format keeps 00123 and =SUM(A1) as they are, even once the cell has been edited.
@@ -60,5 +51,6 @@ export async function writeTable(
   records: Fields[],
 ): Promise<Buffer | string> {
   const rows = records.map((record) => columns.map((column) => writeCell(column, record[column.field])));
-  return format === 'csv' ? csv(columns, rows) : workbook(name, columns, rows);
+  if (format === 'xlsx') return workbook(name, columns, rows);
+  return formatCsv([columns.map((column) => column.heading), ...rows]);
 }
