@@ -25,3 +25,7 @@ export const sentenceCase = (text: string): string => text.charAt(0).toUpperCase
 
 export const compareNames: (a: string, b: string) => number = new Intl.Collator('en-AU', { numeric: true })
   .compare;
+
+/** Joins the parts that are present with middle dots, as in "Braden 12 · 4 Jan". */
+export const joinDetails = (...parts: (string | number | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

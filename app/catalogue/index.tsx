@@ -46,13 +46,7 @@ export default function Catalogue(screen: ScreenProps<'Catalogue'>): ReactNode {
     >
       <ProductGrid model={model} />
       {choosing && (
-        <ClientPicker
-          onChoose={({ id }) => {
-            setChoosing(false);
-            model.set({ clientId: id });
-          }}
-          onClose={() => setChoosing(false)}
-        />
+        <ClientPicker onChoose={({ id }) => model.set({ clientId: id })} onClose={() => setChoosing(false)} />
       )}
     </Page>
   );

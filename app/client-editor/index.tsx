@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { ClientForm } from '@/features/clients/components/ClientForm';
 import { useRecord } from '@/lib/sync';
 
@@ -14,9 +13,5 @@ export default function ClientEditor({
   const query = useRecord('clients', params?.clientId);
   if (!params?.clientId) return <ClientForm />;
   if (query.data) return <ClientForm key={query.data.id} client={query.data} />;
-  return (
-    <Page back title={t('editor.editTitle')}>
-      <Awaiting query={query} />
-    </Page>
-  );
+  return <LoadingPage title={t('editor.editTitle')} query={query} />;
 }

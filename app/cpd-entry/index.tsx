@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { EntryEditor } from '@/features/cpd/components/EntryEditor';
 import type { ScreenProps } from '@/lib/routes';
 import { useRecord } from '@/lib/sync';
@@ -10,11 +9,7 @@ function SavedEntry({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('cpd');
   const entry = useRecord('cpd', id);
   if (entry.data) return <EntryEditor entry={entry.data} />;
-  return (
-    <Page back width="form" title={t('entry.edit')}>
-      <Awaiting query={entry} />
-    </Page>
-  );
+  return <LoadingPage width="form" title={t('entry.edit')} query={entry} />;
 }
 
 export default function CpdEntry({ route }: ScreenProps<'CpdEntry'>): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { whereabouts } from '@domain/dealers/locator';
 import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
 import { ContactButton } from '@/features/dealers/components/ContactButton';
 import { DealerProfile } from '@/features/dealers/components/DealerProfile';
 import { useDealer } from '@/features/dealers/dealers.api';
@@ -15,11 +15,7 @@ export default function Dealer({ route }: ScreenProps<'Dealer'>): ReactNode {
   const query = useDealer(route.params.dealerId);
   const dealer = query.data;
   if (!dealer) {
-    return (
-      <Page back title={t('detail.title')}>
-        <Awaiting query={query} />
-      </Page>
-    );
+    return <LoadingPage title={t('detail.title')} query={query} />;
   }
   const reachable = Boolean(dealer.takesRequests || dealer.phone || dealer.repPhone);
   return (

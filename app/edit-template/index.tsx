@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { Builder } from '@/features/templates/components/Builder';
 import type { ScreenProps } from '@/lib/routes';
 import { useRecord } from '@/lib/sync';
@@ -10,9 +9,5 @@ export default function EditTemplate({ route }: ScreenProps<'EditTemplate'>): Re
   const { t } = useTranslation('templates');
   const template = useRecord('templates', route.params.templateId);
   if (template.data) return <Builder key={template.data.id} editing={template.data} />;
-  return (
-    <Page back width="form" title={t('edit')}>
-      <Awaiting query={template} />
-    </Page>
-  );
+  return <LoadingPage width="form" title={t('edit')} query={template} />;
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { MeasurementForm } from '@/features/measurements/components/MeasurementForm';
 import type { ScreenProps } from '@/lib/routes';
 import { useRecord } from '@/lib/sync';
@@ -21,9 +20,5 @@ export default function Measurement({ route }: ScreenProps<'Measurement'>): Reac
       />
     );
   }
-  return (
-    <Page back title={t('tabs.measurements')}>
-      <Awaiting query={client.data ? measurement : client} />
-    </Page>
-  );
+  return <LoadingPage title={t('tabs.measurements')} query={client.data ? measurement : client} />;
 }

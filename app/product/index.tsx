@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { CATEGORIES } from '@domain/catalogue/categories';
 import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Stack';
-import { Awaiting } from '@/components/state/Loaded';
 import { useProduct } from '@/features/catalogue/catalogue.api';
 import { HeaderAction } from '@/features/catalogue/components/HeaderAction';
 import { ProductDetail } from '@/features/catalogue/components/ProductDetail';
 import { useMatch } from '@/features/catalogue/match.vm';
 import { useSize } from '@/lib/layout';
 import type { ScreenProps } from '@/lib/routes';
+import { joinDetails } from '@domain/text';
 
 export default function Product({ route, navigation }: ScreenProps<'Product'>): ReactNode {
   const { t } = useTranslation('catalogue');
@@ -20,11 +21,7 @@ export default function Product({ route, navigation }: ScreenProps<'Product'>): 
   const product = query.data;
 
   if (!product || isLoading) {
-    return (
-      <Page back title={t('product.title')}>
-        <Awaiting query={query} />
-      </Page>
-    );
+    return <LoadingPage title={t('product.title')} query={query} />;
   }
 
   const subject = { productId: product.id, clientId: match?.clientId };
@@ -47,7 +44,7 @@ export default function Product({ route, navigation }: ScreenProps<'Product'>): 
     <Page
       back
       title={product.name}
-      subtitle={[CATEGORIES[product.category], product.sku].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(CATEGORIES[product.category], product.sku)}
       actions={
         product.active && (
           <HeaderAction

@@ -30,10 +30,7 @@ function Unsaved({ result }: { result: Assessment }): ReactNode {
       <ResultView assessment={result} />
       {picking && (
         <ClientPicker
-          onChoose={(client) => {
-            setPicking(false);
-            attach(client).catch(toast.failed);
-          }}
+          onChoose={(client) => attach(client).catch(toast.failed)}
           onClose={() => setPicking(false)}
         />
       )}

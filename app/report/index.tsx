@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { Builder } from '@/features/reports/components/Builder';
 import { IssuedReport } from '@/features/reports/components/IssuedReport';
 import type { ScreenProps } from '@/lib/routes';
@@ -12,11 +11,7 @@ export default function Report({ route }: ScreenProps<'Report'>): ReactNode {
   const query = useRecord('reports', route.params.reportId);
   const report = query.data;
   if (!report) {
-    return (
-      <Page back title={t('one')}>
-        <Awaiting query={query} />
-      </Page>
-    );
+    return <LoadingPage title={t('one')} query={query} />;
   }
   if (report.snapshot) return <IssuedReport key={report.id} report={report} snapshot={report.snapshot} />;
   // Keyed, so that nothing typed or ticked for one client can outlive a move to another's report.

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { StoredResult } from '@/features/assessments/components/result/StoredResult';
 import type { ScreenProps } from '@/lib/routes';
 import { useRecord, useRecords } from '@/lib/sync';
@@ -21,9 +20,5 @@ export default function Result({ route }: ScreenProps<'Result'>): ReactNode {
         all={clientId ? all.data : undefined}
       />
     );
-  return (
-    <Page back title={t('result.untitled')}>
-      <Awaiting query={waitingFor ?? assessment} />
-    </Page>
-  );
+  return <LoadingPage title={t('result.untitled')} query={waitingFor ?? assessment} />;
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { COLLECTIONS, isFinal, type Collection, type Stored } from '@domain/records/collections';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { EmptyView } from '@/components/state/EmptyView';
-import { Awaiting, Loaded } from '@/components/state/Loaded';
+import { Loaded } from '@/components/state/Loaded';
 import { VersionCard } from '@/features/sync/components/VersionCard';
 import { describe } from '@/features/sync/describe';
 import { useVersions } from '@/features/sync/versions.vm';
@@ -50,9 +51,5 @@ export default function Versions({ route: { params } }: ScreenProps<'Versions'>)
   const collection = COLLECTIONS.find((known) => known === params.collection) ?? 'clients';
   const record = useRecord(collection, params.recordId);
   if (record.data) return <OtherVersions collection={collection} current={record.data} />;
-  return (
-    <Page back width="form" title={t('versions.title')}>
-      <Awaiting query={record} />
-    </Page>
-  );
+  return <LoadingPage width="form" title={t('versions.title')} query={record} />;
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { COUNTRIES, countryOf, REGIONS, type Region } from '../regions';
 import { id, instant, line, oneOf, prose } from '../schema';
 import { keysOf, PROFESSIONS } from '../terms';
+import { joinDetails } from '../text';
 
 export const AUDIENCE_GROUPS = {
   everyone: 'Everyone',
@@ -37,10 +38,8 @@ export const regionsIn = (country: Audience['country']): Region[] =>
 
 /** Clinicians · Victoria, Tasmania · Physiotherapist */
 export const describeAudience = ({ group, country, regions, professions }: Audience): string =>
-  [
+  joinDetails(
     AUDIENCE_GROUPS[group],
     regions.map((region) => REGIONS[region]).join(', ') || AUDIENCE_COUNTRIES[country],
     professions.map((profession) => PROFESSIONS[profession]).join(', '),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );

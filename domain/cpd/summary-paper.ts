@@ -2,9 +2,10 @@ import { colors } from '../brand';
 import { formatDay, type Day } from '../dates';
 import { html, type Content, type Html } from '../documents/html';
 import type { Paper } from '../documents/paper';
-import { dataTable, dotted, letterhead, typed, type Author } from '../documents/parts';
+import { dataTable, letterhead, typed, type Author } from '../documents/parts';
 import { roundTo } from '../numbers';
 import type { CpdBody } from '../records/cpd';
+import { joinDetails } from '../text';
 import { certificateNumber, entryTitle, entryType, hoursInWords } from './entries';
 import { hasReflection, type Standing } from './standing';
 import { yearDates, yearName } from './year';
@@ -72,7 +73,7 @@ const activities = ({ entries, hours, interactiveHours }: Standing): Html =>
       place + 1,
       formatDay(entry.date),
       html`<strong>${entryTitle(entry)}</strong>
-        <p class="small">${dotted(entryType(entry), entry.provider)}</p>`,
+        <p class="small">${joinDetails(entryType(entry), entry.provider)}</p>`,
       entry.interactive ? entry.hours.toFixed(2) : '–',
       entry.hours.toFixed(2),
     ]),
@@ -82,7 +83,7 @@ const activities = ({ entries, hours, interactiveHours }: Standing): Html =>
 const reflection = (entry: CpdBody, place: number): Html =>
   html`<section class="reflection">
     <h3>${place + 1}. ${entryTitle(entry)}</h3>
-    <p class="small">${dotted(formatDay(entry.date), hoursInWords(entry.hours))}</p>
+    <p class="small">${joinDetails(formatDay(entry.date), hoursInWords(entry.hours))}</p>
     ${entry.goal && html`<p><strong>Learning goal:</strong> ${entry.goal}</p>`}
     <p>${hasReflection(entry) ? typed(entry.reflection ?? '') : html`<em>No reflection recorded.</em>`}</p>
   </section>`;
@@ -126,7 +127,7 @@ export function summaryPaper(author: Author, standing: Standing, today: Day): Pa
     ${evidenceIndex(entries)} ${DECLARATION}`;
   return {
     title,
-    footer: dotted(author.name, author.registrationNo, title),
+    footer: joinDetails(author.name, author.registrationNo, title),
     css: CSS,
     body: html`${letterhead(author, ['Continuing professional development', `Prepared ${formatDay(today)}`])}
       <h1>${title}</h1>

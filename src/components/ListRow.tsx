@@ -83,3 +83,5 @@ const styles = StyleSheet.create({
   title: { fontSize: 16 },
   trailing: { maxWidth: '45%' },
 });
+
+export const listRowStyle = styles.row;

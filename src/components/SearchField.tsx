@@ -5,9 +5,14 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-type Props = { label: string; placeholder?: string; value: string; onChange: (text: string) => void };
+export type SearchFieldProps = {
+  label: string;
+  placeholder?: string;
+  value: string;
+  onChange: (text: string) => void;
+};
 
-export function SearchField({ label, placeholder = label, value, onChange }: Props): ReactNode {
+export function SearchField({ label, placeholder = label, value, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Input

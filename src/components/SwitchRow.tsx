@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '@/styles';
-import { Summary } from './ListRow';
+import { colors, radius } from '@/styles';
+import { listRowStyle, Summary } from './ListRow';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -26,7 +26,7 @@ export function SwitchRow({ label, detail, leading, value, onChange, disabled }:
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={listRowStyle}
     >
       <Summary title={label} subtitle={detail} leading={leading} trailing={track} />
     </Touchable>
@@ -34,14 +34,6 @@ export function SwitchRow({ label, detail, leading, value, onChange, disabled }:
 }
 
 const styles = StyleSheet.create({
-  row: {
-    justifyContent: 'center',
-    minHeight: 52,
-    paddingVertical: 10,
-    paddingHorizontal: space.sm,
-    marginHorizontal: -space.sm,
-    borderRadius: radius.field,
-  },
   track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   on: { alignItems: 'flex-end', backgroundColor: colors.teal },
   disabled: { opacity: 0.4 },

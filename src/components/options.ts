@@ -1,3 +1,4 @@
+import { COUNTRIES, countryOf, REGIONS } from '@domain/regions';
 import { keysOf } from '@domain/terms';
 import type { IconName } from './Icon';
 
@@ -10,3 +11,8 @@ export type Option<T extends string | number = string> = {
 
 export const optionsOf = <T extends string>(terms: Record<T, string>): Option<T>[] =>
   keysOf(terms).map((value) => ({ value, label: terms[value] }));
+
+export const REGION_OPTIONS = optionsOf(REGIONS).map((option) => ({
+  ...option,
+  detail: COUNTRIES[countryOf(option.value)],
+}));

@@ -48,6 +48,11 @@ async function request<T>(config: AxiosRequestConfig): Promise<T> {
   return (await client.send<T>(config, useStanding.getState().user?.id)).data;
 }
 
+/** The response body as bytes. Reading a CSV file as text would drop the byte-order mark that Excel needs. */
+async function requestBytes(config: AxiosRequestConfig): Promise<Uint8Array> {
+  return new Uint8Array(await request<ArrayBuffer>({ ...config, responseType: 'arraybuffer' }));
+}
+
 /** Every page of a list. */
 async function all<T>(url: string, params?: object): Promise<T[]> {
   const pages: T[][] = [];
@@ -64,6 +69,7 @@ async function all<T>(url: string, params?: object): Promise<T[]> {
 export const http = {
   send: ((config, accountId) => client.send(config, accountId)) as HttpClient['send'],
   request,
+  requestBytes,
   all,
   get: <T>(url: string, params?: object): Promise<T> => request({ url, params }),
   post: <T>(url: string, data: object = {}): Promise<T> => request({ method: 'POST', url, data }),

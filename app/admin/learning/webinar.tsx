@@ -17,7 +17,7 @@ import { useEditorExit } from '@/features/admin/editor.vm';
 import { Cover } from '@/features/learning/components/Cover';
 import { AttendeeTable } from '@/features/learning-admin/components/AttendeeTable';
 import { RoomButton, StatusPill } from '@/features/learning-admin/components/WebinarStatus';
-import { useRemoval } from '@/features/learning-admin/editor.vm';
+import { useRemoval } from '@/features/learning-admin/removal.vm';
 import { useSize } from '@/lib/layout';
 import type { ScreenProps } from '@/lib/routes';
 import { MetricCard } from '@/ui-kit/MetricCard';

@@ -1,15 +1,16 @@
 import { needsWords } from '../../catalogue/fit';
 import { ageOn, formatDay, type Day } from '../../dates';
 import { html, type Content, type Html } from '../../documents/html';
-import { dotted, factTable, typed } from '../../documents/parts';
+import { factTable, typed } from '../../documents/parts';
 import { FUNDERS, SEXES } from '../../terms';
+import { joinDetails } from '../../text';
 import type { Snapshot } from '../snapshot';
 
 type Client = Snapshot['client'];
 
 /** Stands on every page, so that a loose sheet can be traced. */
 export const identityLine = ({ displayName, dob }: Client): string =>
-  dotted(displayName, `born ${formatDay(dob)}`);
+  joinDetails(displayName, `born ${formatDay(dob)}`);
 
 export function identityPanel(
   { displayName, identifier, dob, sex, funder, funderRef }: Client,
@@ -23,7 +24,7 @@ export function identityPanel(
     </div>`;
   return html`<div class="identity keep">
     ${cell('Client', displayName, identifier && `ID ${identifier}`)}
-    ${cell('Date of birth', formatDay(dob), dotted(`Aged ${ageOn(dob, day)}`, sex && sex !== 'other' && SEXES[sex]))}
+    ${cell('Date of birth', formatDay(dob), joinDetails(`Aged ${ageOn(dob, day)}`, sex && sex !== 'other' && SEXES[sex]))}
     ${(funder || funderRef) && cell('Funder', funder ? FUNDERS[funder] : 'Not stated', funderRef && `Reference ${funderRef}`)}
   </div>`;
 }

@@ -2,7 +2,8 @@ import { CATEGORIES } from '../../catalogue/categories';
 import { VERDICT_TONES, VERDICTS } from '../../catalogue/fit';
 import { formatDay } from '../../dates';
 import { html, type Content, type Html } from '../../documents/html';
-import { dataTable, dotted, factTable, pill } from '../../documents/parts';
+import { dataTable, factTable, pill } from '../../documents/parts';
+import { joinDetails } from '../../text';
 import { trialStanding } from '../../trials/terms';
 import type { FrozenProduct, FrozenTrial } from '../snapshot';
 import { verdictMark } from './figures';
@@ -23,7 +24,7 @@ export function productBlock(product: FrozenProduct, picture: string | undefined
             <h3 class="fill">${name}</h3>
             ${fitPill(product)}
           </div>
-          <p class="small">${dotted(CATEGORIES[category], sku, size)}</p>
+          <p class="small">${joinDetails(CATEGORIES[category], sku, size)}</p>
           <p class="about">${summary}</p>
           <ul class="findings">
             ${findings.map(({ verdict, text }) => html`<li>${verdictMark(verdict)}${text}</li>`)}

@@ -6,9 +6,10 @@ import { formatDay } from '../../dates';
 import { html, type Content, type Html } from '../../documents/html';
 import { markupHtml } from '../../documents/markup';
 import type { Paper } from '../../documents/paper';
-import { dataTable, dotted, letterhead, pill, typed } from '../../documents/parts';
+import { dataTable, letterhead, pill, typed } from '../../documents/parts';
 import type { ReportBody } from '../../records/report';
 import { keysOf } from '../../terms';
+import { joinDetails } from '../../text';
 import { dayAssessed, freezeTrials, type CaseFile } from '../freeze';
 import { printable } from '../justification';
 import { reportTitle } from '../naming';
@@ -51,7 +52,7 @@ function reportBlock(report: ReportBody, place: number): Html {
           <h3 class="fill">${reportTitle(report)}</h3>
           ${snapshot ? pill(`Issued ${formatDay(snapshot.day)}`, 'brand') : pill('Draft', 'neutral')}
         </div>
-        <p class="small">${cited && dotted(...cited)}</p>
+        <p class="small">${cited && joinDetails(...cited)}</p>
       </div>
     </div>
     <div class="prose">${markupHtml(printable(report.justification))}</div>
@@ -72,12 +73,12 @@ export function recordPaper(file: CaseFile, reports: (ReportBody & { updatedAt: 
   });
   return {
     title: `Client record: ${client.displayName}`,
-    footer: dotted(identityLine(client), 'Confidential'),
+    footer: joinDetails(identityLine(client), 'Confidential'),
     css: REPORT_STYLES,
     body: html`${[
       letterhead(author, [
         `Exported ${formatDay(today)}`,
-        dotted('Consent recorded', client.archived && 'Archived'),
+        joinDetails('Consent recorded', client.archived && 'Archived'),
       ]),
       html`<h1>Client record</h1>`,
       identityPanel(client, today),

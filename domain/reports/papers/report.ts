@@ -4,8 +4,9 @@ import { formatDay } from '../../dates';
 import { html, type Content, type Html } from '../../documents/html';
 import { markupHtml } from '../../documents/markup';
 import type { Paper } from '../../documents/paper';
-import { credentials, dataTable, dotted, letterhead, pill } from '../../documents/parts';
+import { credentials, dataTable, letterhead, pill } from '../../documents/parts';
 import type { ReportBody } from '../../records/report';
+import { joinDetails } from '../../text';
 import { printable } from '../justification';
 import { reportTitle } from '../naming';
 import { resultsOf, type Result } from '../rescore';
@@ -133,7 +134,7 @@ export function reportPaper(
     : [`Issued ${formatDay(day)}`, `Report ${report.id.slice(0, 8).toUpperCase()}`];
   return {
     title: `${title}: ${client.displayName}`,
-    footer: dotted(isDraft && 'DRAFT', identityLine(client), 'Confidential'),
+    footer: joinDetails(isDraft && 'DRAFT', identityLine(client), 'Confidential'),
     css: REPORT_STYLES,
     body: html`${[
       letterhead(author, standing),

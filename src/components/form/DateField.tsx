@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatDay, parseTypedDay, type Day } from '@domain/dates';
+import { joinDetails } from '@domain/text';
 import { CalendarButton } from './CalendarButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -24,7 +25,7 @@ export function DateField<V extends FieldValues>({
       keyboardType="numbers-and-punctuation"
       read={(text) => (text.trim() === '' ? null : (parseTypedDay(text) ?? text))}
       show={(held: string) => day?.split('-').reverse().join('/') ?? held}
-      hint={[day && formatDay(day), hint].filter(Boolean).join(' · ')}
+      hint={joinDetails(day && formatDay(day), hint)}
       trailing={<CalendarButton label={field.label} value={day} min={min} max={max} onPick={onChange} />}
       {...field}
     />

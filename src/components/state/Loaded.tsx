@@ -1,11 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ApiError } from '@/lib/api-error';
 import { useOnline } from '@/lib/network';
+import type { Query } from '@/lib/queries';
 import { ErrorView, MissingView, OfflineView } from './ProblemView';
 import { Skeleton } from './Skeleton';
-
-export type Query<T> = Pick<UseQueryResult<T>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
 
 /** What stands in for a query that has no data: loading, offline, gone or failed. */
 export function Awaiting({ query, rows }: { query: Query<unknown>; rows?: number }): ReactNode {

@@ -32,15 +32,20 @@ export async function downloadSheet(
   content: 'export' | 'template',
   format: SheetFormat,
 ): Promise<void> {
-  const bytes = await http.request<ArrayBuffer>({
+  const bytes = await http.requestBytes({
     url: `/admin/${subject}/${content}`,
     params: { format },
-    responseType: 'arraybuffer',
     timeout: EXPORT_TIMEOUT_MS,
   });
   await shareFile({
     name: `${sentenceCase(subject)} ${content}.${format}`,
     type: SHEET_TYPES[format],
-    content: new Uint8Array(bytes),
+    content: bytes,
   });
 }
+
+export const setProductActive = (id: string, active: boolean): Promise<void> =>
+  http.patch(`/admin/products/${id}`, { active });
+
+export const setWebinarStatus = (id: string, status: 'live' | 'ended'): Promise<void> =>
+  http.put(`/admin/webinars/${id}/status`, { status });

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { StaffedDealer } from '@domain/admin/dealers';
@@ -12,30 +12,24 @@ import {
 import { POSTCODE, type Point } from '@domain/dealers/geography';
 import { roundTo } from '@domain/numbers';
 import { countryOf } from '@domain/regions';
-import { useZodForm, type Form } from '@/components/form/use-zod-form';
+import type { Form } from '@/components/form/use-zod-form';
 import { errorText } from '@/lib/error-text';
 import { http } from '@/lib/http';
-import { newId } from '@/lib/ids';
-import { useEditorExit } from './editor.vm';
+import { useRecordEditor, type RecordEditor } from './editor.vm';
 
 const BLANK = { name: '', postcode: '', services: [], regionsServed: [], verified: true, active: true };
 
 const pointSchema = dealerEditorSchema.pick({ lat: true, lng: true });
 
-export function useDealerEditor(dealer?: StaffedDealer): { form: Form<DealerFields>; leave: () => void } {
+export function useDealerEditor(dealer?: StaffedDealer): RecordEditor<DealerFields> {
   const { t } = useTranslation('admin');
-  const { leave, finish } = useEditorExit('AdminDealers');
-  const [id] = useState(() => dealer?.id ?? newId());
-  const form = useZodForm({
+  return useRecordEditor({
+    collection: 'dealers',
+    savedId: dealer?.id,
     schema: dealerEditorSchema,
-    keepAs: `dealer ${dealer?.id}`,
-    defaults: dealer ?? BLANK,
-    async onSubmit(fields) {
-      await http.put(`/admin/dealers/${id}`, fields);
-      finish(t('dealers.saved'));
-    },
+    getDefaults: () => dealer ?? BLANK,
+    savedMessage: t('dealers.saved'),
   });
-  return { form, leave };
 }
 
 function movePin(setValue: Form<DealerFields>['setValue'], point: Point): void {

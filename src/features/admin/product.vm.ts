@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import {
@@ -8,10 +7,7 @@ import {
   specValue,
   type Product,
 } from '@domain/catalogue/product';
-import { useZodForm, type Form } from '@/components/form/use-zod-form';
-import { http } from '@/lib/http';
-import { newId } from '@/lib/ids';
-import { useEditorExit } from './editor.vm';
+import { useRecordEditor, type RecordEditor } from './editor.vm';
 
 /** Specifications are edited as rows. Saved as a map, a repeated name would quietly replace the first. */
 const specRows = z.array(z.object({ label: specLabel, value: specValue })).superRefine((rows, context) => {
@@ -39,25 +35,21 @@ const BLANK = {
   active: true,
 };
 
-export function useProductEditor(product?: Product): { form: Form<ProductForm>; leave: () => void } {
+export function useProductEditor(product?: Product): RecordEditor<ProductForm> {
   const { t } = useTranslation('admin');
-  const { leave, finish } = useEditorExit('AdminProducts');
-  const [id] = useState(() => product?.id ?? newId());
-  const form = useZodForm({
+  return useRecordEditor({
+    collection: 'products',
+    savedId: product?.id,
     schema,
-    keepAs: `product ${product?.id}`,
-    defaults: {
+    getDefaults: () => ({
       ...BLANK,
       ...product,
       specs: Object.entries(product?.specs ?? {}).map(([label, value]) => ({ label, value })),
-    },
-    async onSubmit({ specs, ...details }) {
-      await http.put(`/admin/products/${id}`, {
-        ...details,
-        specs: Object.fromEntries(specs.map(({ label, value }) => [label, value])),
-      });
-      finish(t('products.saved'));
-    },
+    }),
+    toRequestBody: ({ specs, ...details }) => ({
+      ...details,
+      specs: Object.fromEntries(specs.map(({ label, value }) => [label, value])),
+    }),
+    savedMessage: t('products.saved'),
   });
-  return { form, leave };
 }

@@ -9,19 +9,14 @@ export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation('sync', { keyPrefix: 'signOut' });
   const engine = useEngine();
 
-  function unsent(): number {
-    const { waiting, attention, unreadable } = engine.device.status.getState();
-    return waiting + attention.length + unreadable.length;
-  }
-
   async function leave(keepUnsent: boolean): Promise<void> {
     await closeSession();
     await wipeDevice(engine.device.ports.accountId, { keepUnsent });
   }
 
   return async () => {
-    if (unsent() > 0) await engine.sync();
-    const count = unsent();
+    if (engine.countUnsent() > 0) await engine.sync();
+    const count = engine.countUnsent();
     const also = { label: t('discard'), onPress: () => leave(false) };
     const question = { title: t('title', { count }), body: t('body'), action: t('keep'), also };
     if (count === 0 || (await confirm(question))) await leave(true);

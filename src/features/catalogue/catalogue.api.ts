@@ -1,5 +1,6 @@
 import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import type { Query } from '@/lib/queries';
 import { indexProducts } from '@domain/catalogue/browse';
 import type { Product } from '@domain/catalogue/product';
 import { ApiError } from '@/lib/api-error';
@@ -28,8 +29,6 @@ export function useProducts(): UseQueryResult<Product[]> {
   });
 }
 
-type Lookup<T> = Pick<UseQueryResult<T>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
-
 async function fetchUnlisted(id: string, seesPrices: boolean): Promise<Product | null> {
   try {
     return cacheable(await http.get(`/products/${encodeURIComponent(id)}`), seesPrices);
@@ -43,7 +42,7 @@ async function fetchUnlisted(id: string, seesPrices: boolean): Promise<Product |
  * From the catalogue, which works offline. Only products that it lacks, deactivated ones, are fetched alone.
  * An unknown id is left out.
  */
-export function useProductsById(ids: string[]): Lookup<Product[]> {
+export function useProductsById(ids: string[]): Query<Product[]> {
   const { seesPrices } = usePricing();
   const catalogue = useProducts();
   const listed = catalogue.data?.filter(({ id }) => ids.includes(id));
@@ -67,7 +66,7 @@ export function useProductsById(ids: string[]): Lookup<Product[]> {
 }
 
 /** Null when there is no such product. */
-export function useProduct(id: string | null | undefined): Lookup<Product | null> {
+export function useProduct(id: string | null | undefined): Query<Product | null> {
   const lookup = useProductsById(id ? [id] : []);
   return { ...lookup, data: id && lookup.data ? (lookup.data[0] ?? null) : undefined };
 }

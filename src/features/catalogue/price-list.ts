@@ -5,15 +5,10 @@ import { http } from '@/lib/http';
 import { PRICE_LIST } from './pricing';
 
 export async function downloadPriceList(currency: Currency): Promise<void> {
-  // As bytes, because reading it as text would drop the byte-order mark that Excel needs.
-  const csv = await http.request<ArrayBuffer>({
-    url: '/products/price-list.csv',
-    responseType: 'arraybuffer',
-  });
   await shareFile({
     name: `Price list ${currency} ${dayOf(new Date())}.csv`,
     type: 'text/csv',
-    content: new Uint8Array(csv),
+    content: await http.requestBytes({ url: '/products/price-list.csv' }),
     about: [PRICE_LIST],
   });
 }

@@ -1,4 +1,4 @@
-import type { Query } from '@/components/state/Loaded';
+import { combineQueries, type Query } from '@/lib/queries';
 import { useRecords, type Local } from '@/lib/sync';
 
 export type ClientFile = {
@@ -12,16 +12,5 @@ export function useClientFile(clientId: string): Query<ClientFile> {
   const assessments = useRecords('assessments', { clientId });
   const measurements = useRecords('measurements', { clientId });
   const reports = useRecords('reports', { clientId });
-  return {
-    data: assessments.data &&
-      measurements.data &&
-      reports.data && {
-        assessments: assessments.data,
-        measurements: measurements.data,
-        reports: reports.data,
-      },
-    error: assessments.error ?? measurements.error ?? reports.error,
-    fetchStatus: 'idle',
-    refetch: () => Promise.all([assessments.refetch(), measurements.refetch(), reports.refetch()]),
-  };
+  return combineQueries<ClientFile>({ assessments, measurements, reports });
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Assessment } from '@domain/assessments/record';
 import { assessmentDay, summarise } from '@domain/assessments/summary';
 import { dayOf, formatDay, formatTime } from '@domain/dates';
-import { sentenceCase } from '@domain/text';
+import { joinDetails, sentenceCase } from '@domain/text';
 import { trialStanding, trialTitle } from '@domain/trials/terms';
 import type { Trial } from '@domain/trials/trial';
 import type { IconName } from '@/components/Icon';
@@ -77,7 +77,7 @@ export function useTimeline({
       const phrases = measurePhrases(measurement);
       return {
         id,
-        ...dated(takenAt, [...phrases.slice(2), notes].filter(Boolean).join(' · ')),
+        ...dated(takenAt, joinDetails(...phrases.slice(2), notes)),
         icon: 'ruler' as const,
         title: sentenceCase(phrases.slice(0, 2).join(', ')),
         pill: unlessHeld(measurement, { label: t('timeline.measured') }),

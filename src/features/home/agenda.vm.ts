@@ -1,5 +1,6 @@
+import { combineQueries, type Query } from '@/lib/queries';
 import { agendaOf, type Agenda } from '@domain/clients/agenda';
-import type { Query } from '@/components/state/Loaded';
+
 import { useToday } from '@/lib/clock';
 import { useRecords } from '@/lib/sync';
 
@@ -7,11 +8,10 @@ export function useAgenda(): Query<Agenda> & { hasClients: boolean } {
   const today = useToday();
   const clients = useRecords('clients');
   const assessments = useRecords('assessments');
+  const caseload = combineQueries({ clients, assessments });
   return {
-    data: clients.data && assessments.data && agendaOf(clients.data, assessments.data, today),
-    error: clients.error ?? assessments.error,
-    fetchStatus: 'idle',
-    refetch: () => Promise.all([clients.refetch(), assessments.refetch()]),
+    ...caseload,
+    data: caseload.data && agendaOf(caseload.data.clients, caseload.data.assessments, today),
     hasClients: clients.data?.length !== 0,
   };
 }

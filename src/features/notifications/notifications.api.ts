@@ -1,11 +1,6 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { usePagedQuery } from '@/lib/queries';
 import type { Notification, Unread } from '@domain/notifications/notification';
-import type { Paged } from '@domain/schema';
 import { http } from '@/lib/http';
 
 export const NOTIFICATIONS_KEY = ['notifications'];
@@ -23,13 +18,7 @@ export const useUnread = (refetchInterval?: number): Unread | undefined =>
 export const useUnreadCount = (): number => useUnread()?.count ?? 0;
 
 export const useInbox = (unread: boolean): UseInfiniteQueryResult<Notification[]> =>
-  useInfiniteQuery({
-    queryKey: [...INBOX_KEY, { unread }],
-    queryFn: ({ pageParam }) => http.get<Paged<Notification>>('/notifications', { unread, after: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  usePagedQuery({ queryKey: INBOX_KEY, url: '/notifications', params: { unread } });
 
 type MarkRead = { one: (id: string) => Promise<void>; all: (upTo?: string) => Promise<void> };
 

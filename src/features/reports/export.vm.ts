@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
+import { http } from '@/lib/http';
 import type { UnpricedProduct } from '@domain/catalogue/product';
 import { asIssued, takeSnapshot, type CaseFile } from '@domain/reports/freeze';
 import { REPORT_LIMITS } from '@domain/reports/limits';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
 import { ApiError, ReadableError } from '@/lib/api-error';
-import { fetchPdf, PDF_TYPE, printOnDevice, serverMakesPdfs, shareFile } from '@/lib/documents';
+import { PDF_TYPE, printOnDevice, serverMakesPdfs, shareFile } from '@/lib/documents';
 import type { FilePlace } from '@/lib/documents/types';
 import { errorText } from '@/lib/error-text';
 import { useRecordWriter } from '@/lib/sync';
@@ -28,7 +29,8 @@ async function issue(
 
   if (serverMakesPdfs() && (await writer.syncNow())) {
     const data = { writeId: draft.writeId, snapshot };
-    const content = await fetchPdf({ method: 'POST', url: `/reports/${draft.id}/issue`, data })
+    const content = await http
+      .requestBytes({ method: 'POST', url: `/reports/${draft.id}/issue`, data })
       // Even a lost reply can mean that the server has issued it.
       .finally(writer.syncNow);
     return { ...placeOf(issued, snapshot), content };

@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next';
+import { useEngine } from '@/lib/sync/hooks';
 import type { DeletionRequest } from '@domain/accounts/security';
 import { formatDay } from '@domain/dates';
 import { fileNameFor } from '@domain/documents/paper';
 import { toast } from '@/components/toast';
 import { shareFile } from '@/lib/documents';
 import { forgetSession } from '@/lib/session';
-import { useRecordWriter, wipeDevice } from '@/lib/sync';
+import { wipeDevice } from '@/lib/sync';
 import { forgetLock } from '../lock/lock.store';
 import { fetchExport, requestDeletion } from './settings.api';
 
 export function useDataExport(): () => Promise<void> {
   const { t } = useTranslation('settings');
-  const { syncNow } = useRecordWriter();
+  const engine = useEngine();
   return async () => {
     // The server makes the file, so it must first hear of any waiting change.
-    await syncNow();
+    await engine.sync();
     await shareFile({
       name: fileNameFor(t('export.fileName', { day: formatDay(new Date()) }), 'json'),
       type: 'application/json',
-      content: new Uint8Array(await fetchExport()),
+      content: await fetchExport(),
     });
+    const count = engine.countUnsent();
+    if (count > 0) toast.note(t('deletion.unsent', { count }));
   };
 }
 

@@ -16,8 +16,8 @@ export const useDevices = (): UseQueryResult<Device[]> =>
 export const signOutDevices = (id?: string): Promise<void> =>
   http.delete(id ? `/me/devices/${id}` : '/me/devices');
 
-export const fetchExport = (): Promise<ArrayBuffer> =>
-  http.request({ url: '/me/export', responseType: 'arraybuffer', timeout: EXPORT_TIMEOUT_MS });
+export const fetchExport = (): Promise<Uint8Array> =>
+  http.requestBytes({ url: '/me/export', timeout: EXPORT_TIMEOUT_MS });
 
 export const requestDeletion = (request: DeletionRequest): Promise<User> =>
   http.post('/me/deletion', request);

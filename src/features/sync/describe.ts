@@ -9,6 +9,7 @@ import { FUNDERS, keysOf, NEEDS_TAGS, SEXES } from '@domain/terms';
 import type { Fact } from '@/components/Facts';
 import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
+import { joinDetails } from '@domain/text';
 
 export const RECORD_ICONS: Record<Collection, IconName> = {
   clients: 'account-outline',
@@ -53,7 +54,7 @@ const DESCRIBERS: { [C in Collection]: (record: Stored<C>) => Description } = {
       [t('fact.area'), AREAS[area]],
       ...items.map(({ label, options, unit }, at): Fact => {
         const choices = (options ?? []).map((option) => `${option.label} (${option.points})`);
-        return [t('fact.item', { number: at + 1 }), [label, unit, ...choices].filter(Boolean).join(' · ')];
+        return [t('fact.item', { number: at + 1 }), joinDetails(label, unit, ...choices)];
       }),
       [t('fact.bands'), bands.map(({ label, min, max }) => `${label} (${min}–${max})`).join(', ')],
     ],

@@ -1,11 +1,10 @@
 import {
-  useInfiniteQuery,
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Paged } from '@domain/schema';
+import { usePagedQuery } from '@/lib/queries';
 import type { Trial, TrialAnswer, TrialFilter, TrialRequest } from '@domain/trials/trial';
 import { http } from '@/lib/http';
 
@@ -22,14 +21,7 @@ export const useClientTrials = (clientId: string): UseQueryResult<Trial[]> =>
   });
 
 export const useTrials = (filter: TrialFilter): UseInfiniteQueryResult<Trial[]> =>
-  useInfiniteQuery({
-    queryKey: ['trials', 'list', filter],
-    queryFn: ({ pageParam: after }) => http.get<Paged<Trial>>('/trial-requests', { ...filter, after }),
-    initialPageParam: null as string | null,
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    refetchInterval,
-  });
+  usePagedQuery({ queryKey: ['trials', 'list'], url: '/trial-requests', params: filter, refetchInterval });
 
 export const useTrial = (id: string): UseQueryResult<Trial> =>
   useQuery({ queryKey: ['trials', id], queryFn: () => http.get<Trial>(urlOf(id)), refetchInterval });

@@ -1,5 +1,4 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { AxiosRequestConfig } from 'axios';
 import { Platform } from 'react-native';
 import type { Paper } from '@domain/documents/paper';
 import { i18n } from '@/i18n';
@@ -16,9 +15,6 @@ export const PDF_TYPE = 'application/pdf';
 /** Phones make their own PDFs, and a browser that is offline can only print. */
 export const serverMakesPdfs = (): boolean => Platform.OS === 'web' && onlineManager.isOnline();
 
-export const fetchPdf = async (request: AxiosRequestConfig): Promise<Uint8Array> =>
-  new Uint8Array(await http.request<ArrayBuffer>({ ...request, responseType: 'arraybuffer' }));
-
 /** Gives the PDF on a phone. A browser opens its print dialog and gives nothing. */
 export async function printOnDevice(paper: Paper): Promise<Uint8Array | undefined> {
   try {
@@ -30,7 +26,7 @@ export async function printOnDevice(paper: Paper): Promise<Uint8Array | undefine
 
 async function makePdf({ path, paper, unsent }: PdfSource): Promise<Uint8Array | undefined> {
   try {
-    if (serverMakesPdfs() && !unsent) return await fetchPdf({ url: path });
+    if (serverMakesPdfs() && !unsent) return await http.requestBytes({ url: path });
   } catch (error) {
     if (!isUnreachable(error)) throw error;
   }

@@ -51,6 +51,11 @@ export class SyncEngine {
     await this.writer.write({ collection, id }, null);
   }
 
+  countUnsent(): number {
+    const { waiting, attention, unreadable } = this.device.status.getState();
+    return waiting + attention.length + unreadable.length;
+  }
+
   /** Gives up unsent writes, at their owner's word. */
   discard(keys: string[]): Promise<void> {
     return this.device.changeOutbox(async () => {

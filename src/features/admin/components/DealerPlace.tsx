@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { REGION_OPTIONS } from '@/components/options';
 import type { DealerFields } from '@domain/dealers/dealer';
-import { COUNTRIES, countryOf, REGIONS } from '@domain/regions';
+import { REGIONS } from '@domain/regions';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/form/Field';
@@ -11,15 +12,9 @@ import { TextField } from '@/components/form/TextField';
 import type { Form } from '@/components/form/use-zod-form';
 import { Grid } from '@/components/Grid';
 import { Notice } from '@/components/Notice';
-import { optionsOf } from '@/components/options';
 import { Row } from '@/components/Stack';
 import { PositionMap } from '@/features/dealers/components/PositionMap';
 import { usePosition } from '../dealer.vm';
-
-const REGION_OPTIONS = optionsOf(REGIONS).map((option) => ({
-  ...option,
-  detail: COUNTRIES[countryOf(option.value)],
-}));
 
 export function DealerPlace({ form }: { form: Form<DealerFields> }): ReactNode {
   const { t } = useTranslation('admin');

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDecide } from '@/features/verification/verification.api';
 import type { StaffedDealer, StaffMember } from '@domain/admin/dealers';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -8,16 +9,13 @@ import { confirm } from '@/components/confirm';
 import { IconButton } from '@/components/IconButton';
 import { ListRow, Rows } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
-import { http } from '@/lib/http';
 import { useAppNavigation } from '@/lib/routes';
 import { colors } from '@/styles';
-import { useRefresh } from '../admin.api';
 
 export function DealerStaff({ dealer }: { dealer?: StaffedDealer }): ReactNode {
   const { t } = useTranslation(['admin', 'common']);
   const navigation = useAppNavigation();
-  const refresh = useRefresh();
+  const decide = useDecide();
   const staff = dealer?.staff ?? [];
 
   async function remove({ id, name }: StaffMember): Promise<void> {
@@ -28,12 +26,8 @@ export function DealerStaff({ dealer }: { dealer?: StaffedDealer }): ReactNode {
       destructive: true,
     };
     if (!(await confirm(question))) return;
-    await http.put(`/admin/dealer-requests/${id}`, {
-      status: 'rejected',
-      reason: t('dealers.removeReason', { name: dealer?.name }),
-    });
-    toast.done(t('dealers.removed', { name }));
-    refresh();
+    const reason = t('dealers.removeReason', { name: dealer?.name });
+    await decide(id, { status: 'rejected', reason }, t('dealers.removed', { name }));
   }
 
   return (

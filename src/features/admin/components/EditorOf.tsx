@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { id as idSchema } from '@domain/schema';
 import { FormPage } from '@/components/form/FormPage';
 import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
 import { MissingView } from '@/components/state/ProblemView';
 import { useSize } from '@/lib/layout';
 import { useAdminRecord } from '../admin.api';
@@ -13,11 +13,7 @@ type Props<T> = { url: string; id: string; title: string; children: (record?: T)
 function Existing<T>({ url, id, title, children }: Props<T>): ReactNode {
   const record = useAdminRecord<T>(`${url}/${id}`);
   if (record.data) return children(record.data);
-  return (
-    <Page back width="form" title={title}>
-      <Awaiting query={record} />
-    </Page>
-  );
+  return <LoadingPage width="form" title={title} query={record} />;
 }
 
 /** Gives an editor its record, or nothing when the id is `new`. */

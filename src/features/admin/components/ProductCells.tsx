@@ -7,9 +7,8 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { http } from '@/lib/http';
 import { useAppNavigation } from '@/lib/routes';
-import { useRefresh } from '../admin.api';
+import { setProductActive, useRefresh } from '../admin.api';
 
 export function Price({ amount }: { amount?: number | null }): ReactNode {
   const { t } = useTranslation('admin');
@@ -41,7 +40,7 @@ export function ProductMenu({
   const step = active ? 'deactivate' : 'reactivate';
 
   async function toggle(): Promise<void> {
-    await http.patch(`/admin/products/${productId}`, { active: !active });
+    await setProductActive(productId, !active);
     toast.done(t(`products.${step}.done`));
     refresh();
   }

@@ -3,17 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BUSINESS_NUMBER_NAMES } from '@domain/accounts/business-number';
 import type { Profile } from '@domain/accounts/user';
-import { COUNTRIES, countryOf, REGIONS } from '@domain/regions';
+import { countryOf } from '@domain/regions';
 import { PROFESSIONS } from '@domain/terms';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import type { Form } from '@/components/form/use-zod-form';
-import { optionsOf } from '@/components/options';
-
-const REGION_OPTIONS = optionsOf(REGIONS).map((region) => ({
-  ...region,
-  detail: COUNTRIES[countryOf(region.value)],
-}));
+import { optionsOf, REGION_OPTIONS } from '@/components/options';
 
 export function ProfileFields({ form: { control } }: { form: Form<Profile> }): ReactNode {
   const { t } = useTranslation('auth');

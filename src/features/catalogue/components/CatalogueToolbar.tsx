@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/Stack';
 import { Tabs } from '@/components/Tabs';
 import { useSize } from '@/lib/layout';
 import { space } from '@/styles';
+import { joinDetails } from '@domain/text';
 import type { CatalogueModel } from '../catalogue.vm';
 import { FIT_MEASURES } from '../match.vm';
 import { CriteriaSheet } from './CriteriaSheet';
@@ -58,7 +59,7 @@ export function CatalogueToolbar({ model }: { model: CatalogueModel }): ReactNod
           compact
           variant="outline"
           icon="tune-variant"
-          label={[(!isPhone || count === 0) && t('filters.title'), count].filter(Boolean).join(' · ')}
+          label={joinDetails((!isPhone || count === 0) && t('filters.title'), count)}
           name={count > 0 ? t('filters.inUse', { count }) : undefined}
           onPress={() => setFiltering(true)}
         />

@@ -55,15 +55,7 @@ export function FitCard({ product, match, onChoose }: Props): ReactNode {
         label={t(match ? 'another' : 'choose')}
         onPress={() => setChoosing(true)}
       />
-      {choosing && (
-        <ClientPicker
-          onChoose={({ id }) => {
-            setChoosing(false);
-            onChoose(id);
-          }}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      {choosing && <ClientPicker onChoose={({ id }) => onChoose(id)} onClose={() => setChoosing(false)} />}
     </>
   );
   if (!match) {

@@ -2,23 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { ListRow, Rows } from '@/components/ListRow';
+import { PickerSheet } from '@/components/PickerSheet';
 import { Pill } from '@/components/Pill';
-import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
-import { Awaiting } from '@/components/state/Loaded';
-import { Text } from '@/components/Text';
 import { useToday } from '@/lib/clock';
 import { useClientList, type Client } from '../client-list.vm';
 import { identityLine } from '../client-text';
 import { NoClients } from './NoClients';
 
-const MOST_SHOWN = 30;
-
 type Props = { onChoose: (client: Client) => void; onClose: () => void };
 
-/** Stays open after a choice until its owner unmounts it. */
 export function ClientPicker({ onChoose, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['clients', 'common']);
+  const { t } = useTranslation('clients');
   const today = useToday();
   const [search, setSearch] = useState('');
   const { query, shown } = useClientList(search, 'assessed');
@@ -30,41 +25,30 @@ export function ClientPicker({ onChoose, onClose }: Props): ReactNode {
     );
   }
   return (
-    <Sheet
+    <PickerSheet
       title={t('choose.title')}
+      search={{ label: t('search'), placeholder: t('searchPlaceholder'), value: search, onChange: setSearch }}
+      matches={shown}
+      query={query}
       onClose={onClose}
-      toolbar={
-        <SearchField
-          label={t('search')}
-          placeholder={t('searchPlaceholder')}
-          value={search}
-          onChange={setSearch}
-        />
-      }
     >
-      {!shown && <Awaiting query={query} />}
-      <Rows>
-        {shown?.slice(0, MOST_SHOWN).map((client) => (
-          <ListRow
-            key={client.id}
-            leading={<Avatar name={client.displayName} />}
-            title={client.displayName}
-            subtitle={identityLine(client, today)}
-            trailing={client.archived && <Pill label={t('archived')} />}
-            onPress={() => onChoose(client)}
-          />
-        ))}
-      </Rows>
-      {shown?.length === 0 && (
-        <Text quiet center>
-          {t('noMatch.title')}
-        </Text>
+      {(visibleClients) => (
+        <Rows>
+          {visibleClients.map((client) => (
+            <ListRow
+              key={client.id}
+              leading={<Avatar name={client.displayName} />}
+              title={client.displayName}
+              subtitle={identityLine(client, today)}
+              trailing={client.archived && <Pill label={t('archived')} />}
+              onPress={() => {
+                onClose();
+                onChoose(client);
+              }}
+            />
+          ))}
+        </Rows>
       )}
-      {shown && shown.length > MOST_SHOWN && (
-        <Text quiet center>
-          {t('common:form.moreOptions', { count: shown.length - MOST_SHOWN })}
-        </Text>
-      )}
-    </Sheet>
+    </PickerSheet>
   );
 }

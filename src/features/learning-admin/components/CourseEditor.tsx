@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecordEditor } from '@/features/admin/editor.vm';
 import { COURSE_BADGES } from '@domain/cpd/badges';
 import { courseEditSchema, type CourseEdit } from '@domain/learning/course';
 import { COURSE_KINDS, SUBJECTS } from '@domain/learning/terms';
@@ -12,7 +13,7 @@ import { TextField } from '@/components/form/TextField';
 import { Grid } from '@/components/Grid';
 import { optionsOf } from '@/components/options';
 import { EditorPage } from '@/features/admin/components/EditorOf';
-import { useEditor, useRemoval } from '../editor.vm';
+import { useRemoval } from '../removal.vm';
 import { blankLesson, LessonsField } from './LessonsField';
 import { PublishingFields } from './PublishingFields';
 
@@ -30,7 +31,13 @@ const blankCourse = (): CourseEdit => ({
 
 export function CourseEditor({ saved }: { saved?: CourseEdit & { id: string } }): ReactNode {
   const { t } = useTranslation(['learning', 'common']);
-  const { form, leave } = useEditor('courses', saved?.id, courseEditSchema, () => saved ?? blankCourse());
+  const { form, leave } = useRecordEditor({
+    collection: 'courses',
+    savedId: saved?.id,
+    schema: courseEditSchema,
+    getDefaults: () => saved ?? blankCourse(),
+    savedMessage: t('admin.courses.saved'),
+  });
   const remove = useRemoval('courses');
   const { control } = form;
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecordEditor } from '@/features/admin/editor.vm';
 import { formatTime } from '@domain/dates';
 import { parseTypedTime } from '@domain/learning/schedule';
 import { SCHEDULE_ZONES } from '@domain/learning/terms';
@@ -13,7 +14,6 @@ import { Grid } from '@/components/Grid';
 import { optionsOf } from '@/components/options';
 import { EditorPage } from '@/features/admin/components/EditorOf';
 import { newId } from '@/lib/ids';
-import { useEditor } from '../editor.vm';
 import { PublishingFields } from './PublishingFields';
 import { VideoField } from './VideoField';
 
@@ -37,7 +37,13 @@ const showTime = (held: string): string =>
 
 export function WebinarEditor({ saved }: { saved?: WebinarEdit & { id: string } }): ReactNode {
   const { t } = useTranslation('learning');
-  const { form, leave } = useEditor('webinars', saved?.id, webinarEditSchema, () => saved ?? blankWebinar());
+  const { form, leave } = useRecordEditor({
+    collection: 'webinars',
+    savedId: saved?.id,
+    schema: webinarEditSchema,
+    getDefaults: () => saved ?? blankWebinar(),
+    savedMessage: t('admin.webinars.saved'),
+  });
   const { control } = form;
   return (
     <EditorPage

@@ -5,8 +5,7 @@ import type { WebinarRow } from '@domain/learning/webinar';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { Pill } from '@/components/Pill';
-import { useRefresh } from '@/features/admin/admin.api';
-import { http } from '@/lib/http';
+import { setWebinarStatus, useRefresh } from '@/features/admin/admin.api';
 
 const TONES = { scheduled: 'brand', live: 'severe', ended: 'neutral' } as const;
 
@@ -33,7 +32,7 @@ export function RoomButton({ webinar: { id, active, status } }: { webinar: Webin
       action: t(`admin.${step}`),
     };
     if (!(await confirm({ ...question, destructive: isLive }))) return;
-    await http.put(`/admin/webinars/${id}/status`, { status: isLive ? 'ended' : 'live' });
+    await setWebinarStatus(id, isLive ? 'ended' : 'live');
     refresh();
   }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import type { FullCourse } from '@domain/learning/course';
-import { Page } from '@/components/Page';
-import { Awaiting } from '@/components/state/Loaded';
 import { useCourse } from '../learning.api';
 import { CourseOverview } from './CourseOverview';
 
@@ -16,9 +15,5 @@ export function CoursePage({ id, children }: Props): ReactNode {
   const { t } = useTranslation('learning');
   const query = useCourse(id);
   if (query.data) return children?.(query.data) || <CourseOverview course={query.data} />;
-  return (
-    <Page back title={t('course.title')}>
-      <Awaiting query={query} />
-    </Page>
-  );
+  return <LoadingPage title={t('course.title')} query={query} />;
 }

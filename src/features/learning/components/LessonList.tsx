@@ -8,6 +8,7 @@ import { Summary } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, space } from '@/styles';
+import { joinDetails } from '@domain/text';
 
 function Marker({ number, done, current }: { number: number; done: boolean; current: boolean }): ReactNode {
   return (
@@ -43,7 +44,7 @@ export function LessonList({ course, currentId, currentLabel, onOpen }: Props): 
           >
             <Summary
               title={title}
-              subtitle={notes.filter(Boolean).join(' · ')}
+              subtitle={joinDetails(...notes)}
               leading={<Marker number={place + 1} done={done} current={current} />}
             />
           </Touchable>

@@ -30,7 +30,6 @@ export function ClientChoice({ draft, client, readOnly }: Props): ReactNode {
 
   /** Words and results belong to one client, so another client gets a new draft with only the equipment and outline. */
   async function changeTo(clientId: string): Promise<void> {
-    setChoosing(false);
     if (clientId === client.id) return;
     const { id, productIds, justification, title } = await draft.save();
     const reportId = await drafts.start(clientId, {

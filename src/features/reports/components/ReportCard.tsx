@@ -14,6 +14,7 @@ import { Touchable } from '@/components/Touchable';
 import { relativeDay } from '@/lib/clock';
 import { useAppNavigation } from '@/lib/routes';
 import { colors, radius, space } from '@/styles';
+import { joinDetails } from '@domain/text';
 import { useReportActions } from '../report-actions.vm';
 import type { Report } from '../report-list.vm';
 import { SheetGlyph } from './SheetGlyph';
@@ -46,7 +47,7 @@ export function ReportCard({ report, today, clientName }: Props): ReactNode {
             </Text>
             {clientName !== undefined && <Text numberOfLines={2}>{title}</Text>}
             <Text variant="caption" quiet>
-              {contents.filter(Boolean).join(' · ')}
+              {joinDetails(...contents)}
             </Text>
           </Column>
         </Row>

@@ -91,10 +91,7 @@ export function ReportList({ show, onShow }: Props): ReactNode {
       {choosing && (
         <ClientPicker
           onClose={() => setChoosing(false)}
-          onChoose={({ id }) => {
-            setChoosing(false);
-            navigation.navigate('NewReport', { clientId: id });
-          }}
+          onChoose={({ id }) => navigation.navigate('NewReport', { clientId: id })}
         />
       )}
     </Page>

@@ -97,15 +97,7 @@ export function StartReport({ from }: { from: Origin }): ReactNode {
     >
       {failure !== undefined && <Notice tone="severe" text={failure} />}
       {choices()}
-      {choosing && (
-        <ClientPicker
-          onClose={() => setChoosing(false)}
-          onChoose={({ id }) => {
-            setChoosing(false);
-            open(id);
-          }}
-        />
-      )}
+      {choosing && <ClientPicker onClose={() => setChoosing(false)} onChoose={({ id }) => open(id)} />}
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space, tones } from '@/styles';
 import { Bar } from '@/ui-kit/Progress';
+import { joinDetails } from '@domain/text';
 import { useSyncSummary } from '../status.vm';
 
 /** A band across the top of every page while something about sync is out of the ordinary. */
@@ -30,7 +31,7 @@ export function OfflineStrip({ onPress }: { onPress: () => void }): ReactNode {
       <Touchable onPress={onPress} style={styles.strip}>
         <Icon name={isOrdinary ? 'clock-alert-outline' : first.icon} size={20} color={text} />
         <Text variant="caption" strong color={text} style={styles.words}>
-          {words.filter(Boolean).join(' · ')}
+          {joinDetails(...words)}
         </Text>
         <Icon name="chevron-right" size={18} color={text} />
       </Touchable>

@@ -37,15 +37,7 @@ export function ClientFields({ model: { form, draft, client, latest } }: { model
           )
         }
         onClear={() => setClient(null)}
-        picker={(close) => (
-          <ClientPicker
-            onChoose={({ id }) => {
-              close();
-              setClient(id);
-            }}
-            onClose={close}
-          />
-        )}
+        picker={(close) => <ClientPicker onChoose={({ id }) => setClient(id)} onClose={close} />}
       />
       {SHAREABLE_MEASURES.map((measure) => {
         const ticked = draft.measures[measure];

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingPage } from '@/components/state/LoadingPage';
 import { isVerifiedDealer } from '@domain/accounts/user';
 import { trialTitle } from '@domain/trials/terms';
 import type { Trial, TrialAnswer } from '@domain/trials/trial';
@@ -10,7 +11,6 @@ import { Grid } from '@/components/Grid';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Column, Row } from '@/components/Stack';
-import { Awaiting } from '@/components/state/Loaded';
 import { useSize } from '@/lib/layout';
 import { useMe } from '@/lib/me';
 import { useTrial, useTrialWriter } from '../trials.api';
@@ -49,11 +49,7 @@ export function TrialDetail({ trialId }: { trialId: string }): ReactNode {
   const answers = isVerifiedDealer(me) && trial?.dealerId === me.dealerId;
   // A request that was fetched before a revocation must not stay on screen after it.
   if (!trial || !(asked || answers)) {
-    return (
-      <Page back={back} title={t('detail.title')}>
-        <Awaiting query={query} />
-      </Page>
-    );
+    return <LoadingPage back={back} title={t('detail.title')} query={query} />;
   }
 
   const isOpen = trial.status !== 'closed';

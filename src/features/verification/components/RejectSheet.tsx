@@ -6,7 +6,6 @@ import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/use-zod-form';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
 import { useDecide } from '../verification.api';
 
 /** Rejects an applicant, or revokes a verified dealer. */
@@ -20,16 +19,12 @@ export function RejectSheet({
   const { t } = useTranslation('catalogue', { keyPrefix: 'verification' });
   const { id, name, status } = request;
   const step = status === 'verified' ? 'revoke' : 'reject';
-  const decide = useDecide(id);
+  const decide = useDecide();
   const form = useZodForm({
     schema: rejectionSchema,
     defaults: { status: 'rejected', reason: '' },
     keepAs: `dealer rejection ${id}`,
-    async onSubmit(rejection) {
-      await decide(rejection);
-      toast.done(t(`${step}.done`, { name }));
-      onClose();
-    },
+    onSubmit: (rejection) => decide(id, rejection, t(`${step}.done`, { name })).then(onClose),
   });
   return (
     <Sheet

@@ -9,7 +9,6 @@ import { useZodForm } from '@/components/form/use-zod-form';
 import { Sheet } from '@/components/Sheet';
 import { Loaded } from '@/components/state/Loaded';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
 import { businessNumberText, dealerOptions } from '../applicant';
 import { useDecide, useDirectory } from '../verification.api';
 
@@ -24,16 +23,12 @@ export function VerifySheet({
   const { t } = useTranslation('catalogue', { keyPrefix: 'verification' });
   const { name, email, region, dealerId, businessNumber } = request;
   const step = request.status === 'verified' ? 'relink' : 'verify';
-  const decide = useDecide(request.id);
+  const decide = useDecide();
   const directory = useDirectory();
   const form = useZodForm({
     schema: approvalSchema,
     defaults: { status: 'verified', dealerId, businessNumber },
-    async onSubmit(approval) {
-      await decide(approval);
-      toast.done(t(`${step}.done`, { name }));
-      onClose();
-    },
+    onSubmit: (approval) => decide(request.id, approval, t(`${step}.done`, { name })).then(onClose),
   });
   return (
     <Sheet

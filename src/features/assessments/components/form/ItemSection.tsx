@@ -12,6 +12,7 @@ import { Summary } from '@/components/ListRow';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/styles';
+import { joinDetails } from '@domain/text';
 import { useWorksheet, useWorksheetState } from '../../worksheet.store';
 import { SkinCheck } from '../skin/SkinCheck';
 import { Detail } from './Detail';
@@ -66,7 +67,7 @@ function Unfolded({ item, position, lastTime, onRecord, keyed }: Props): ReactNo
     <Card>
       <Column gap="none">
         <Text variant="caption" quiet>
-          {[position, item.group].filter(Boolean).join(' · ')}
+          {joinDetails(position, item.group)}
         </Text>
         <Text variant="section" heading={2}>
           {item.label}

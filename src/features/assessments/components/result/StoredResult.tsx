@@ -6,6 +6,7 @@ import { ActionMenu } from '@/components/ActionMenu';
 import type { ButtonProps } from '@/components/Button';
 import { useAppNavigation } from '@/lib/routes';
 import type { Local } from '@/lib/sync';
+import { joinDetails } from '@domain/text';
 import { VersionsNotice } from '../../../sync/components/VersionsNotice';
 import { useResultActions } from '../../result.vm';
 import { DraftView } from './DraftView';
@@ -37,7 +38,7 @@ export function StoredResult({ assessment, client, all }: Props): ReactNode {
   return (
     <ResultPage
       title={title}
-      subtitle={[client?.displayName, formatDay(assessmentDay(assessment))].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(client?.displayName, formatDay(assessmentDay(assessment)))}
       buttons={isDraft ? [{ label: t('common:edit'), icon: 'pencil-outline', onPress: edit }] : onward}
       actions={<ActionMenu title={title} actions={menu} />}
     >
