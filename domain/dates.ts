@@ -50,7 +50,8 @@ function monthNumber(word: string): number {
 }
 
 /**
- * Reads a date as people here type it: day first with any separator or none, a month name, or ISO.
+ * Reads a date as people here type it: day first with any separator or none, a month name before or after the day,
+ * or ISO.
  * A two-digit year gives null, because 1926 and 2026 are both plausible birth years.
  */
 export function parseTypedDay(text: string): Day | null {
@@ -59,6 +60,7 @@ export function parseTypedDay(text: string): Day | null {
     .toLowerCase()
     .replace(/^(\d{2})(\d{2})(\d{4})$/, '$1 $2 $3')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(/^([a-z]+)\W*(\d{1,2})\b/, '$2 $1')
     .match(/\d+|[a-z]+/g);
   if (parts?.length !== 3) return null;
   const [day = '', month = '', year = ''] = /^\d{4}$/.test(parts[0]) ? parts.reverse() : parts;

@@ -12,6 +12,7 @@ import { useWording } from '@/features/wording/wording.api';
 import { useSize } from '@/lib/layout';
 import { colors } from '@/styles';
 import { container, goBack, notePlace, openSyncScreen, useScreens, type DrawerRoutes } from './navigator';
+import { useScreenRefresh } from './refresh';
 import { isSignedOutPath, returnAddress } from './return-address';
 import { screenLayout } from './screen-layout';
 import { destinationOf, useScreenPreload } from './screens';
@@ -57,6 +58,7 @@ function Screens(): ReactNode {
 export function SignedIn(): ReactNode {
   const { t } = useTranslation();
   const size = useSize();
+  const refresh = useScreenRefresh();
   const { left } = useSafeAreaInsets();
   const paths = Object.fromEntries(useScreens().map(({ name, path }) => [name, path]));
   const linking: LinkingOptions<DrawerRoutes> = {
@@ -76,7 +78,7 @@ export function SignedIn(): ReactNode {
         formatter: (_options, route) => `${t(`nav.${destinationOf(route?.name)}`)} · ${t('appName')}`,
       }}
     >
-      <ShellContext value={shell}>
+      <ShellContext value={{ ...shell, refresh }}>
         <Drawer.Navigator
           drawerContent={() => <Sidebar />}
           screenOptions={{

@@ -15,12 +15,17 @@ export function instantOf({ day, time, timeZone }: WallClock & { timeZone: strin
   return new Date(new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime());
 }
 
-/** Reads "12:30", "7.15 pm" or "9am" as a 24-hour time. A bare "7" could be either half of the day. */
+/** Reads "12:30", "7.15 pm" or "9am" as a 24-hour time. A bare "7" or "2:30" could be either half of the day. */
 export function parseTypedTime(text: string): string | null {
   const [, hour, minutes, half] =
-    /^(\d{1,2})(?:[:.]([0-5]\d))? ?([ap]m)?$/.exec(text.trim().toLowerCase()) ?? [];
+    /^(\d{1,2})(?:[:.]([0-5]\d))? ?([ap]m)?$/.exec(
+      text
+        .trim()
+        .toLowerCase()
+        .replace(/\.m\.?$/, 'm'),
+    ) ?? [];
   const hours = Number(hour);
-  if (half ? hours < 1 || hours > 12 : !minutes || hours > 23) return null;
+  if (half ? hours < 1 || hours > 12 : !minutes || hours > 23 || /^[1-7]$/.test(hour ?? '')) return null;
   const ofDay = half ? (hours % 12) + (half === 'pm' ? 12 : 0) : hours;
   return `${String(ofDay).padStart(2, '0')}:${minutes ?? '00'}`;
 }

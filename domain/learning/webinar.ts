@@ -18,7 +18,7 @@ const details = z.object({
   active: z.boolean(),
 });
 
-const TIME_HELP = 'Enter a time, such as 12:30 pm.';
+const TIME_HELP = 'Enter a time with am or pm, such as 2:30 pm.';
 
 const start = z.object({
   day: day.refine((value) => value.startsWith('20'), 'Enter a date in this century.'),

@@ -7,6 +7,7 @@ import { SheetHost } from './BottomSheet';
 import { PageInsetContext, ShellContext } from './page-context';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { Column } from './Stack';
+import { useRefreshControl } from './use-refresh-control';
 import { useScrollMemory } from './use-scroll-memory';
 
 const WIDTHS = { form: 720, wide: 1180, full: 1760 };
@@ -41,6 +42,7 @@ export function Page({
   const insets = useSafeAreaInsets();
   const isPhone = useSize() === 'phone';
   const shell = use(ShellContext);
+  const refreshControl = useRefreshControl();
   const scroller = useRef<ScrollView>(null);
   useImperativeHandle<ScrollView | null, ScrollView | null>(scrollRef, () => scroller.current);
   const memory = useScrollMemory('page', (y) => scroller.current?.scrollTo({ y, animated: false }));
@@ -69,6 +71,7 @@ export function Page({
               <ScrollView
                 ref={scroller}
                 {...memory}
+                refreshControl={width === 'form' ? undefined : refreshControl}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[content, styles.blocks]}

@@ -2,6 +2,7 @@ import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'reac
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '@/styles';
 import { PageInsetContext } from './page-context';
+import { useRefreshControl } from './use-refresh-control';
 import { useScrollMemory } from './use-scroll-memory';
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
@@ -20,6 +21,7 @@ export function PageList<T>({
     <FlatList
       ref={list}
       keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl()}
       windowSize={5}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={[use(PageInsetContext), styles.content]}

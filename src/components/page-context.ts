@@ -2,7 +2,12 @@ import { createContext, type ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
 /** Elements and actions that the navigator provides to every page. */
-export type Shell = { banner?: ReactNode; tabBar?: ReactNode; goBack: () => void };
+export type Shell = {
+  banner?: ReactNode;
+  tabBar?: ReactNode;
+  goBack: () => void;
+  refresh?: () => Promise<unknown>;
+};
 
 export const ShellContext = createContext<Shell>({ goBack: () => undefined });
 

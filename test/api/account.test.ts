@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
+import { afterRestore } from '@server/features/records/records.restore';
 import { accepted } from '../../dev/caller';
 import { PASSWORD, startApi } from '../support/api';
 
@@ -78,6 +79,39 @@ describe('signed-in devices', () => {
     expect(await Promise.all([me, lost, spare].map(statusOfMe))).toEqual([200, 401, 200]);
     await accepted(me.delete('/me/devices'));
     expect(await Promise.all([me, spare, stranger].map(statusOfMe))).toEqual([200, 401, 200]);
+  });
+});
+
+describe('the refresh error of an ended session', () => {
+  const refresh = async ({ refreshToken }) =>
+    (await api.anonymous.post('/auth/refresh', { refreshToken })).json();
+
+  it.each([
+    ['a sign-out from another device', (me) => me.delete('/me/devices')],
+    [
+      'a password change',
+      (me) => me.put('/me/password', { password: PASSWORD, newPassword: 'another long phrase' }),
+    ],
+    ['a deletion request', (me) => me.post('/me/deletion', { password: PASSWORD })],
+  ])('has the reason "revoked" after %s', async (_name, revoke) => {
+    const me = await api.account();
+    const otherDevice = await api.signIn(me.user);
+    await accepted(revoke(me));
+    expect(await refresh(otherDevice)).toMatchObject({ code: 'sign_in_needed', reason: 'revoked' });
+  });
+
+  it('has the reason for a device that lost its last refresh response', async () => {
+    const me = await api.account();
+    const otherDevice = await api.signIn(me.user);
+    await refresh(otherDevice);
+    await accepted(me.delete('/me/devices'));
+    expect((await refresh(otherDevice)).reason).toBe('revoked');
+  });
+
+  it('has no reason after a restore', async () => {
+    const me = await api.account();
+    await afterRestore({ query: api.sql });
+    expect(await refresh(me)).toEqual({ code: 'sign_in_needed', message: expect.any(String) });
   });
 });
 

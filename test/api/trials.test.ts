@@ -59,6 +59,13 @@ async function toldTo({ user }) {
 }
 
 describe('sending', () => {
+  test('the 61st request in an hour gets 429', async () => {
+    const { clinician, body } = await parties();
+    const sendNewRequest = () => clinician.put(`/trial-requests/${randomUUID()}`, body);
+    for (let count = 0; count < 60; count++) await accepted(sendNewRequest());
+    expect((await sendNewRequest()).statusCode).toBe(429);
+  });
+
   test('a dealer and a message are enough, and the caller cannot set the status', async () => {
     const { clinician, dealer, staff, url } = await parties();
     const asked = { dealerId: dealer.id, message: MESSAGE, clientRef: 'C-17' };

@@ -89,14 +89,14 @@ describe('the timetable', () => {
   });
 
   test('reads times as people type them, and refuses doubtful ones', () => {
-    expect(['12:30 pm', '12am', '7.15PM', '19:05', '9:00'].map(parseTypedTime)).toEqual([
+    expect(['12:30 pm', '12am', '7.15 P.M.', '19:05', '9:00'].map(parseTypedTime)).toEqual([
       '12:30',
       '00:00',
       '19:15',
       '19:05',
       '09:00',
     ]);
-    expect(['7', '', '24:00', '13 pm', '9:60', 'noon'].filter(parseTypedTime)).toEqual([]);
+    expect(['7', '2:30', '', '24:00', '13 pm', '9:60', 'noon'].filter(parseTypedTime)).toEqual([]);
   });
 
   test('a webinar that starts late stays upcoming until its slot has passed', () => {

@@ -13,6 +13,8 @@ describe('a typed date', () => {
     '03041938',
     ' 3 Apr 1938 ',
     '3rd April, 1938',
+    'April 3, 1938',
+    'Apr. 3rd 1938',
     '1938-04-03',
   ])('"%s" is 3 April 1938', (typed) => expect(parseTypedDay(typed)).toBe('1938-04-03'));
 

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { clientBody } from '../support/bodies';
 import { pdfText } from '../support/pdf';
 import { mailsTo, newAccount, openAs, sampleAccount } from './support/accounts';
+import { addClient } from './support/assessing';
 import { downloadBytes } from './support/files';
+import { editGoalsOffline } from './support/sync';
 import { button, choose, expect, field, SIZES, test } from './support/test';
 
 const row = (page, name) => page.getByRole('button', { name });
@@ -145,4 +147,25 @@ test('deleting the account offers the export, wipes the browser and can be cance
   await expect(page.getByText('Deletion cancelled')).toBeVisible();
   await page.goto('/clients');
   await expect(page.getByText('Hemi Sample').first()).toBeVisible();
+});
+
+test('a device that is signed out from elsewhere erases its cached records and keeps its unsent work', async ({
+  page,
+  context,
+}) => {
+  const me = await newAccount();
+  const client = await addClient(me);
+  const listDatabases = () =>
+    page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name));
+  await editGoalsOffline(page, me, client, 'Walk to the letterbox.');
+  expect(await listDatabases()).toContain(`plumbline-${me.user.id}`);
+
+  await me.delete('/me/devices');
+  await context.setOffline(false);
+  await expect(field(page, 'Password')).toBeVisible();
+  await expect.poll(listDatabases).not.toContain(`plumbline-${me.user.id}`);
+
+  await field(page, 'Password').fill(me.password);
+  await button(page, 'Sign in').click();
+  await expect.poll(async () => (await me.get(`/clients/${client.id}`)).goals).toBe('Walk to the letterbox.');
 });

@@ -161,3 +161,14 @@ test('an account that asked to be deleted is erased sooner, and the log says who
   await page.getByRole('link', { name: 'Change log' }).click();
   await expect(page.getByRole('row', { name: 'Erased an account' }).first()).toContainText('Alex Donnelly');
 });
+
+test('saving a product during an upload shows an error', async ({ page }) => {
+  await openAs(page, await sampleAccount('admin'), '/admin/products/new');
+  await field(page, 'Name').fill(`Zephyr stool ${unique()}`);
+  await page.getByRole('radio', { name: 'Seating' }).click();
+  await page.route('**/api/admin/files*', () => undefined);
+  await giveFile(page, 'Upload a document', 'Care guide.pdf', '%PDF-1.7\n%%EOF');
+  await expect(page.getByRole('progressbar', { name: 'Upload progress' })).toBeVisible();
+  await button(page, 'Save product').click();
+  await expect(page.getByText('A file is still uploading.')).toBeVisible();
+});

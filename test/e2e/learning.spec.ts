@@ -216,3 +216,18 @@ test('an admin deletes a webinar, and those registered are told', async ({ page 
   expect((await viewer.get('/notifications')).items).toMatchObject([{ title: `Cancelled: ${title}` }]);
   expect((await viewer.get('/webinars')).items.map((webinar) => webinar.id)).not.toContain(id);
 });
+
+test('a recording resumes at its last position after a reload', async ({ page }) => {
+  const video = page.locator('video');
+  await page.clock.install();
+  await openAs(page, await newAccount(), '/learning?tab=webinars');
+  await card(page, 'What a pressure map').click();
+  await expect(async () => {
+    await expect(video).toHaveJSProperty('readyState', 4);
+    await video.evaluate((element) => (element.currentTime = 7));
+    await page.clock.runFor(2000);
+    // The position is written asynchronously, so a reload can come too early. `toPass` then tries again.
+    await page.reload();
+    await expect(video).toHaveJSProperty('currentTime', 7, { timeout: 5000 });
+  }).toPass({ timeout: 45_000 });
+});

@@ -1,7 +1,7 @@
 import type { Certificate } from '@domain/cpd/certificate';
 import { certificateFileName } from '@domain/cpd/file-names';
 import { sharePdf } from '@/lib/documents';
-import { fetchCertificate } from './cpd.api';
+import { fetchCertificate, useCertificates } from './cpd.api';
 
 export const shareCertificate = (certificate: Certificate): Promise<void> =>
   sharePdf({
@@ -10,5 +10,11 @@ export const shareCertificate = (certificate: Certificate): Promise<void> =>
     paper: async () => (await import('./papers')).certificatePaper(certificate),
   });
 
-export const useCertificatePdf = (): ((certificateId: string) => Promise<void>) => (id) =>
-  fetchCertificate(id).then(shareCertificate);
+/** Prefers the cached list, so that a phone can print a certificate offline. */
+export function useCertificatePdf(): (certificateId: string) => Promise<void> {
+  const certificates = useCertificates().data;
+  return async (certificateId) =>
+    shareCertificate(
+      certificates?.find(({ id }) => id === certificateId) ?? (await fetchCertificate(certificateId)),
+    );
+}

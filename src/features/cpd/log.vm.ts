@@ -4,7 +4,7 @@ import { standingIn, type Standing } from '@domain/cpd/standing';
 import { cpdRules, startYearOf } from '@domain/cpd/year';
 import type { Day } from '@domain/dates';
 import { useToday } from '@/lib/clock';
-import { sharePdf } from '@/lib/documents';
+import { serverMakesPdfs, sharePdf } from '@/lib/documents';
 import { useMe } from '@/lib/me';
 import { useRecordWriter, type Local } from '@/lib/sync';
 
@@ -18,8 +18,9 @@ export type CpdLog = {
   shareSummary: () => Promise<void>;
 };
 
-const shareSummary = (me: Member, standing: Standing, today: Day): Promise<void> =>
+const shareSummary = (me: Member, standing: Standing, today: Day, unsent: boolean): Promise<void> =>
   sharePdf({
+    unsent,
     name: summaryFileName(standing.year, me.name),
     path: `/cpd/summary/pdf?year=${standing.year.startYear}`,
     paper: async () => (await import('./papers')).summaryPaper(me, standing, today),
@@ -43,8 +44,8 @@ export function useCpdLog(entries: Entry[], chosenYear?: string): CpdLog {
     years: [...startYears].sort((a, b) => b - a).map((year) => standingIn(year, entries, rules)),
     async shareSummary() {
       // The server prints it for a browser, so it must first hear of any waiting change.
-      await syncNow();
-      await shareSummary(me, shown, today);
+      const isSynced = serverMakesPdfs() && (await syncNow());
+      await shareSummary(me, shown, today, !isSynced || shown.entries.some(({ held }) => held));
     },
   };
 }

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useCpdRefresh } from '@/features/cpd/cpd.api';
 import type { Credit } from '@domain/cpd/certificate';
 import type { Course, FullCourse, StudyReport, StudyResult } from '@domain/learning/course';
 import { compareNames } from '@domain/text';
 import { http } from '@/lib/http';
-import { useRecordWriter } from '@/lib/sync';
 
 export const useCourses = (): UseQueryResult<Course[]> =>
   useQuery({
@@ -17,7 +17,7 @@ export const useCourse = (id: string): UseQueryResult<FullCourse> =>
 
 export function useStudyReporter(id: string): (report: StudyReport) => Promise<StudyResult> {
   const queries = useQueryClient();
-  const { syncNow } = useRecordWriter();
+  const refreshCpd = useCpdRefresh();
   return useMutation({
     // One at a time, so that an older place never overtakes a newer one.
     scope: { id: `study ${id}` },
@@ -29,7 +29,7 @@ export function useStudyReporter(id: string): (report: StudyReport) => Promise<S
       );
       if (!credit) return;
       queries.setQueryData(['credit', id], credit);
-      void syncNow();
+      refreshCpd();
     },
   }).mutateAsync;
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { serverUrl } from '@/lib/http';
 import { colors, radius, space } from '@/styles';
 import { useOnTop } from '../attention';
+import { usePlaybackPosition } from '../playback-position';
 
 /** The dark 16:9 frame that holds a recording or a live room. */
 export function VideoFrame({ label, children }: { label: string; children: ReactNode }): ReactNode {
@@ -27,6 +28,7 @@ function Playback({ url, onRetry }: { url: string; onRetry: () => void }): React
   const { t } = useTranslation(['learning', 'common']);
   const player = useVideoPlayer(serverUrl(url));
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  usePlaybackPosition(player, url, status === 'readyToPlay');
   const onTop = useOnTop();
   useEffect(() => {
     if (!onTop) player.pause();
