@@ -6,6 +6,7 @@ import { colors, radius, shadows, space } from '@/styles';
 import { SheetHost } from './BottomSheet';
 import { PageInsetContext, ShellContext } from './page-context';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { scrollStyles } from './scroll-styles';
 import { Column } from './Stack';
 import { useRefreshControl } from './use-refresh-control';
 import { useScrollMemory } from './use-scroll-memory';
@@ -74,7 +75,8 @@ export function Page({
                 refreshControl={width === 'form' ? undefined : refreshControl}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[content, styles.blocks]}
+                style={scrollStyles.view}
+                contentContainerStyle={[content, scrollStyles.content, styles.blocks]}
               >
                 {children}
               </ScrollView>
@@ -112,10 +114,10 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   main: { flex: 1 },
-  column: { width: '100%', alignSelf: 'center' },
+  column: { width: '100%', marginHorizontal: 'auto' },
   top: { paddingTop: space.md, paddingBottom: space.sm },
   roomyTop: { paddingTop: space.xl, paddingBottom: space.md },
-  blocks: { flexGrow: 1, gap: space.lg },
+  blocks: { gap: space.lg },
   footer: {
     paddingHorizontal: space.xl,
     paddingTop: space.lg,

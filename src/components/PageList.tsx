@@ -2,6 +2,7 @@ import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'reac
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '@/styles';
 import { PageInsetContext } from './page-context';
+import { scrollStyles } from './scroll-styles';
 import { useRefreshControl } from './use-refresh-control';
 import { useScrollMemory } from './use-scroll-memory';
 
@@ -24,11 +25,12 @@ export function PageList<T>({
       refreshControl={useRefreshControl()}
       windowSize={5}
       ItemSeparatorComponent={Gap}
-      contentContainerStyle={[use(PageInsetContext), styles.content]}
+      style={scrollStyles.view}
+      contentContainerStyle={[use(PageInsetContext), scrollStyles.content]}
       {...memory}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 }, gap: { height: space.md } });
+const styles = StyleSheet.create({ gap: { height: space.md } });

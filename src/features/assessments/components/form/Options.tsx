@@ -26,12 +26,12 @@ function KeyCap({ itemKey, digit }: { itemKey: string; digit: number }): ReactNo
   );
 }
 
-function OptionRow({ item, option, mark }: { item: ChoiceItem; option: Choice; mark?: string }): ReactNode {
+type OptionRowProps = { item: ChoiceItem; option: Choice; checked: boolean; mark?: string };
+
+function OptionRow({ item, option, checked, mark }: OptionRowProps): ReactNode {
   const { t } = useTranslation('assessments');
   const { press } = useWorksheet();
-  const checked = useWorksheetState(({ entries }) =>
-    chosen(item, entries.answers[item.key]).includes(option),
-  );
+
   const { label, detail, points } = option;
   const worth = points !== undefined && t('form.points', { count: points });
   return (
@@ -64,6 +64,9 @@ type Props = { item: ChoiceItem; lastTime?: Answer; onRecord?: Answer; keyed?: b
 
 export function Options({ item, lastTime, onRecord, keyed }: Props): ReactNode {
   const { t } = useTranslation('assessments');
+  const answer = useWorksheetState(({ entries }) => entries.answers[item.key]);
+  const chosenOptions = chosen(item, answer);
+
   function markOf(option: Choice): string | undefined {
     if (option.key === onRecord) return t('form.onRecord');
     return chosen(item, lastTime).includes(option) ? t('form.lastTime') : undefined;
@@ -75,7 +78,15 @@ export function Options({ item, lastTime, onRecord, keyed }: Props): ReactNode {
       aria-label={item.kind === 'one' ? item.label : undefined}
     >
       {item.options.map((option, place) => {
-        const row = <OptionRow key={option.key} item={item} option={option} mark={markOf(option)} />;
+        const row = (
+          <OptionRow
+            key={option.key}
+            item={item}
+            option={option}
+            checked={chosenOptions.includes(option)}
+            mark={markOf(option)}
+          />
+        );
         return keyed && Platform.OS === 'web' ? (
           <Row key={option.key}>
             <KeyCap itemKey={item.key} digit={place + 1} />

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -13,11 +13,13 @@ const Step = memo(function Step({ done }: { done: boolean }): ReactNode {
 /** A dash for each item, filled once it is answered, so that a skipped one shows as a gap. */
 export function Steps(): ReactNode {
   const { t } = useTranslation('assessments');
-  const steps = useWorksheetState(
+  const latestSteps = useWorksheetState(
     useShallow(({ evaluation, entries }) =>
       evaluation.items.filter(({ kind }) => kind !== 'text').map((item) => isAnswered(item, entries.answers)),
     ),
   );
+  // Deferred, so that the tick and the total are painted first.
+  const steps = useDeferredValue(latestSteps);
   const answered = steps.filter(Boolean).length;
   return (
     <View
