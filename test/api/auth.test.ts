@@ -171,3 +171,16 @@ test('a request meant for one account is refused with another’s token', async 
   const headers = { authorization: `Bearer ${second.accessToken}`, 'x-plumbline-account': first.user.id };
   expect((await callerWith(api.app, headers).get('/me')).statusCode).toBe(401);
 });
+
+test('answers simultaneous requests each as its own caller', async () => {
+  const [first, revoked, second] = [await api.account(), await api.account(), await api.account()];
+  await api.sql('DELETE FROM sessions WHERE user_id = $1', [revoked.user.id]);
+  const callers = [second, revoked, first, second];
+  const responses = await Promise.all(callers.map((caller) => caller.get('/me')));
+  expect(responses.map((response) => response.json().id ?? response.statusCode)).toEqual([
+    second.user.id,
+    401,
+    first.user.id,
+    second.user.id,
+  ]);
+});

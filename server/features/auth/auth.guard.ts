@@ -1,10 +1,11 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { ACCOUNT_HEADER } from '@domain/accounts/headers';
 import { isVerifiedDealer } from '@domain/accounts/user';
 import type { Api } from '@server/lib/feature';
 import { Refusal } from '@server/lib/refusal';
 import type { Services } from '@server/lib/services';
-import { users, type UserRow } from '../me/me.tables';
+import type { UserRow } from '../me/me.tables';
+import { createCallerReader } from './auth.caller';
 import { sessions } from './auth.tables';
 import { createAccessTokenReader } from './auth.tokens';
 
@@ -37,12 +38,7 @@ function checkAccess(access: Access, user: UserRow): void {
 export function guardRoutes(api: Api, services: Services): void {
   const { db, now } = services;
   const readAccessToken = createAccessTokenReader(services);
-  const callerOf = db
-    .select({ user: users, generation: sessions.generation, confirmedAt: sessions.confirmedAt })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sid')))
-    .prepare('caller');
+  const readCaller = createCallerReader(db);
 
   api.decorateRequest('user');
   api.decorateRequest('sessionId');
@@ -58,7 +54,7 @@ export function guardRoutes(api: Api, services: Services): void {
     if (!access || access === 'public') return;
 
     const claims = await readAccessToken(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
-    const [caller] = claims ? await callerOf.execute(claims) : [];
+    const caller = claims && (await readCaller(claims.sid));
     if (!claims || !caller || (request.headers[ACCOUNT_HEADER] ?? caller.user.id) !== caller.user.id) {
       throw signInNeeded();
     }
