@@ -10,6 +10,16 @@ export const fieldsOf = (item: Item): Item[] => [
   ...(item.details ?? []),
 ];
 
+const fieldsByItems = new WeakMap<Item[], Map<string, Item>>();
+
+/** `fieldsOf` every item, by key. It is built once for each instrument, since every answer and save needs it. */
+export function indexFields(items: Item[]): Map<string, Item> {
+  const fields =
+    fieldsByItems.get(items) ?? new Map(items.flatMap(fieldsOf).map((field) => [field.key, field]));
+  fieldsByItems.set(items, fields);
+  return fields;
+}
+
 export const ticksOf = (answer: Answer | undefined): string[] =>
   typeof answer === 'string' ? answer.split(',') : [];
 
@@ -42,7 +52,7 @@ export const applies = ({ onlyWith }: Item, answers: Answers): boolean =>
 /** Applies changes, where undefined clears an answer, and drops details that no longer apply. */
 export function withChanges(items: Item[], answers: Answers, changes: Partial<Answers>): Answers {
   const merged = { ...answers, ...changes } as Answers;
-  const kept = items.flatMap(fieldsOf).filter((field) => applies(field, merged));
+  const kept = [...indexFields(items).values()].filter((field) => applies(field, merged));
   return Object.fromEntries(
     kept.flatMap(({ key }) => (merged[key] === undefined ? [] : [[key, merged[key]]])),
   );

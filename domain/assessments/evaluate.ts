@@ -3,6 +3,7 @@ import {
   chosen,
   clash,
   fieldsOf,
+  indexFields,
   isAnswered,
   isScored,
   numberProblem,
@@ -46,7 +47,7 @@ function flaw(field: Item | undefined, answer: Answer, answers: Answers): string
 
 /** Answers that no form could have produced, by key. Not even a draft may hold them. */
 export function malformed({ items }: Instrument, answers: Answers): Record<string, string> {
-  const fields = new Map(items.flatMap(fieldsOf).map((field) => [field.key, field]));
+  const fields = indexFields(items);
   return Object.fromEntries(
     Object.entries(answers).flatMap(([key, answer]) => {
       const message = flaw(fields.get(key), answer, answers);

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { ageOn, dayOf, daysBetween, plusDays, type Day } from '../dates';
-import { chosen, fieldsOf } from './answers';
+import { chosen, indexFields } from './answers';
 import { ageBar, evaluate, malformed } from './evaluate';
 import type { Answers, Instrument } from './instrument';
 import { instrumentOf } from './instruments';
@@ -31,7 +31,9 @@ const underAnswers = (problems: Fields): Fields =>
   Object.fromEntries(Object.entries(problems).map(([key, message]) => [`answers.${key}`, message]));
 
 function withTicksInOrder({ items }: Instrument, answers: Answers): Answers {
-  const ticked = items.flatMap(fieldsOf).filter(({ kind, key }) => kind === 'several' && key in answers);
+  const ticked = [...indexFields(items).values()].filter(
+    ({ kind, key }) => kind === 'several' && key in answers,
+  );
   const ordered = ticked.map((item) => [
     item.key,
     chosen(item, answers[item.key])

@@ -128,7 +128,7 @@ export function judge(write: Write, held: Held, now: Date): Verdict {
   const settled = rulesOf(collection).settle(body, around);
   if ('fields' in settled) return invalid(settled.fields);
 
-  const createdAt = stored?.createdAt ?? capped(write.createdAt ?? updatedAt);
+  const createdAt = stored?.createdAt ?? (write.createdAt ? capped(write.createdAt) : updatedAt);
   const meta = { id, ownerId, createdAt, updatedAt, writeId, seq: held.seq, conflict: false };
   return merge({ ...settled.body, ...meta }, stored, write.baseWriteId);
 }

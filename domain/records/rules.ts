@@ -22,7 +22,7 @@ export type Surroundings = {
 
 /** All that differs between collections. */
 type Rules<B> = {
-  schema: z.ZodType<B>;
+  schema: z.ZodObject & z.ZodType<B>;
   /** Records besides its client that must have arrived first. */
   needs?(body: B): Ref[];
   /** Applies the rules that the schema cannot, and fills in what only the server may say. */
@@ -86,3 +86,7 @@ const RULES: { [C in Collection]: Rules<Body<C>> } = {
 };
 
 export const rulesOf = <C extends Collection>(collection: C): Rules<Body<C>> => RULES[collection];
+
+/** A record together with its envelope, as one object schema. An intersection would parse the body twice. */
+export const buildWriteSchema = (collection: Collection): z.ZodType<Body & Envelope> =>
+  rulesOf(collection).schema.safeExtend(envelopeSchema.shape) as z.ZodType as z.ZodType<Body & Envelope>;

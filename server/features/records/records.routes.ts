@@ -10,7 +10,7 @@ import {
   type Body,
   type Collection,
 } from '@domain/records/collections';
-import { envelopeSchema, rulesOf, type Envelope } from '@domain/records/rules';
+import { buildWriteSchema, envelopeSchema, rulesOf, type Envelope } from '@domain/records/rules';
 import { id, instant, line, paged } from '@domain/schema';
 import { asOwner } from '@server/db/database';
 import type { Api } from '@server/lib/feature';
@@ -94,7 +94,7 @@ function collectionRoutes(api: Api, services: Services, collection: Collection):
 
   api.put(
     one,
-    { config, schema: { tags, params, body: schema.and(envelopeSchema), response: { 200: record } } },
+    { config, schema: { tags, params, body: buildWriteSchema(collection), response: { 200: record } } },
     (request, reply) => write(request, reply, request.body, bodyOf(request.body)),
   );
 
