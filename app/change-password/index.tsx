@@ -1,11 +1,13 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Rows } from '@/components/ListRow';
+import { SettingRow } from '@/features/settings/components/SettingRow';
+import { SettingsHero } from '@/features/settings/components/SettingsHero';
 import { passwordChangeSchema } from '@domain/accounts/security';
 import { Card } from '@/components/Card';
 import { Submit } from '@/components/form/FormPage';
 import { PasswordField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/use-zod-form';
-import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { ShellContext } from '@/components/page-context';
 import { toast } from '@/components/toast';
@@ -28,6 +30,7 @@ export default function ChangePassword(): ReactNode {
   return (
     <SettingsSplit open="ChangePassword">
       <Page back width="form" title={t('password.title')} subtitle={useMe().email}>
+        <SettingsHero icon="key-outline" title={t('password.headline')} body={t('password.body')} />
         <Card gap="lg">
           <PasswordField control={form.control} name="password" label={t('password.current')} />
           <PasswordField
@@ -40,7 +43,12 @@ export default function ChangePassword(): ReactNode {
           />
           <Submit form={form} label={t('password.title')} />
         </Card>
-        <Notice icon="devices" text={t('password.note')} />
+        <Card title={t('password.effectsTitle')}>
+          <Rows>
+            <SettingRow icon="devices" title={t('password.devices')} subtitle={t('password.devicesDetail')} />
+            <SettingRow icon="email-outline" title={t('password.mail')} subtitle={t('password.mailDetail')} />
+          </Rows>
+        </Card>
       </Page>
     </SettingsSplit>
   );

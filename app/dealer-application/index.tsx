@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Facts } from '@/components/Facts';
-import { Icon } from '@/components/Icon';
 import { Rows } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
-import { Text } from '@/components/Text';
 import { ApplicationForm } from '@/features/settings/components/ApplicationForm';
 import { SettingRow } from '@/features/settings/components/SettingRow';
+import { SettingsHero } from '@/features/settings/components/SettingsHero';
 import { SettingsSplit } from '@/features/settings/components/SettingsSplit';
 import { useMe } from '@/lib/me';
 import type { ScreenProps } from '@/lib/routes';
-import { colors } from '@/styles';
-import { Hero } from '@/ui-kit/Hero';
 
 const ICONS = {
   none: 'storefront-outline',
@@ -29,13 +26,7 @@ export default function DealerApplication({ navigation }: ScreenProps<'DealerApp
   return (
     <SettingsSplit open="DealerApplication">
       <Page back width="form" title={t('title')}>
-        <Hero>
-          <Icon name={ICONS[status]} size={32} color={colors.white} />
-          <Text variant="section" heading={2} color={colors.white}>
-            {t(`${status}.headline`)}
-          </Text>
-          <Text color={colors.white}>{t(`${status}.body`)}</Text>
-        </Hero>
+        <SettingsHero icon={ICONS[status]} title={t(`${status}.headline`)} body={t(`${status}.body`)} />
         {dealerReason ? <Notice tone="caution" title={t('reason')} text={dealerReason} /> : null}
         <Card gap="lg">
           {status === 'verified' ? (

@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LetterheadPreview } from '@/features/settings/components/LetterheadPreview';
 import { profileSchema } from '@domain/accounts/user';
 import { Card } from '@/components/Card';
 import { FormPage } from '@/components/form/FormPage';
@@ -30,6 +31,7 @@ export default function Profile(): ReactNode {
   return (
     <SettingsSplit open="Profile">
       <FormPage title={t('profile.title')} subtitle={me.email} form={form}>
+        <LetterheadPreview control={form.control} />
         <Card gap="lg">
           <ProfileFields form={form} />
         </Card>

@@ -1,8 +1,9 @@
+import type { Author } from '../accounts/author';
 import { colors } from '../brand';
 import { formatDay, type Day } from '../dates';
 import { html, type Content, type Html } from '../documents/html';
 import type { Paper } from '../documents/paper';
-import { dataTable, letterhead, typed, type Author } from '../documents/parts';
+import { dataTable, letterhead, typed } from '../documents/parts';
 import { roundTo } from '../numbers';
 import type { CpdBody } from '../records/cpd';
 import { joinDetails } from '../text';

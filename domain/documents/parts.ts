@@ -1,13 +1,6 @@
-import type { User } from '../accounts/user';
+import { credentials, type Author } from '../accounts/author';
 import { colors, MARK_PATH, tones, type Tone } from '../brand';
-import { PROFESSIONS } from '../terms';
-import { joinDetails } from '../text';
 import { html, type Content, type Html } from './html';
-
-export type Author = Pick<User, 'name' | 'profession' | 'registrationNo'>;
-
-export const credentials = ({ profession, registrationNo }: Author): string =>
-  joinDetails(profession && PROFESSIONS[profession], registrationNo && `Registration ${registrationNo}`);
 
 export const mark = (size: number): Html =>
   html`<svg width="${size}" height="${size}" viewBox="0 0 48 48" aria-hidden="true">

@@ -1,3 +1,4 @@
+import type { Author } from '../accounts/author';
 import { historyOf, inOrder } from '../assessments/history';
 import { instrumentOf } from '../assessments/instruments';
 import type { Assessment } from '../assessments/record';
@@ -8,7 +9,6 @@ import { sizeLabel } from '../catalogue/sizes';
 import { specificationsOf } from '../catalogue/specifications';
 import { latestMeasures, MEASURES } from '../clients/measures';
 import type { Day } from '../dates';
-import type { Author } from '../documents/parts';
 import type { ClientBody } from '../records/client';
 import type { MeasurementBody } from '../records/measurement';
 import type { ReportBody } from '../records/report';

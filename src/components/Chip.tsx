@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = {
+type Props = Pick<TouchableProps, 'onLayout'> & {
   label: string;
   onPress: () => void;
   role?: 'button' | 'tab' | 'radio' | 'checkbox';
@@ -15,7 +15,15 @@ type Props = {
   name?: string;
 };
 
-export function Chip({ label, onPress, role = 'button', selected = false, icon, name }: Props): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  selected = false,
+  icon,
+  name,
+  onLayout,
+}: Props): ReactNode {
   const ticked = selected && role === 'checkbox';
   const chosenColor = ticked ? colors.teal : colors.white;
   const color = selected ? chosenColor : colors.ink;
@@ -27,6 +35,7 @@ export function Chip({ label, onPress, role = 'button', selected = false, icon, 
       aria-label={name ?? label}
       {...(role !== 'button' && state)}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, selected && styles.selected, ticked && styles.ticked]}
     >
       {shownIcon && <Icon name={shownIcon} size={18} color={color} />}

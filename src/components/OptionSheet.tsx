@@ -26,7 +26,9 @@ export function OptionSheet<T extends string | number>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = matcher(query);
-  const found = options.filter(({ label, detail = '' }) => matches(fold(`${label} ${detail}`)));
+  const found = options.filter(({ label, detail = '', keywords = '' }) =>
+    matches(fold(`${label} ${detail} ${keywords}`)),
+  );
   const search =
     options.length >= SEARCH_FROM ? { label: t('search'), value: query, onChange: setQuery } : undefined;
 

@@ -7,6 +7,8 @@ export type Option<T extends string | number = string> = {
   label: string;
   detail?: string;
   icon?: IconName;
+  /** Searched, but not shown. */
+  keywords?: string;
 };
 
 export const optionsOf = <T extends string>(terms: Record<T, string>): Option<T>[] =>
@@ -15,4 +17,5 @@ export const optionsOf = <T extends string>(terms: Record<T, string>): Option<T>
 export const REGION_OPTIONS = optionsOf(REGIONS).map((option) => ({
   ...option,
   detail: COUNTRIES[countryOf(option.value)],
+  keywords: option.value,
 }));

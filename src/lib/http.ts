@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { AxiosAdapter, AxiosRequestConfig } from 'axios';
 import type { Paged } from '@domain/schema';
-import { ApiError } from './api-error';
+import { type ApiError } from './api-error';
 import { createHttpClient, type HttpClient } from './http-client';
 import { exclusively } from './locks';
 import { forgetSession, useStanding } from './session';

@@ -5,9 +5,7 @@ import { mailsTo, newAccount, openAs, sampleAccount } from './support/accounts';
 import { addClient } from './support/assessing';
 import { downloadBytes } from './support/files';
 import { editGoalsOffline } from './support/sync';
-import { button, choose, expect, field, SIZES, test } from './support/test';
-
-const row = (page, name) => page.getByRole('button', { name });
+import { button, card, choose, expect, field, SIZES, test } from './support/test';
 
 test('CPD logged offline counts at once, earns a badge and reaches the summary', async ({
   page,
@@ -31,10 +29,10 @@ test('CPD logged offline counts at once, earns a badge and reaches the summary',
   await expect(page.getByRole('group', { name: '20 hours in a year' })).toContainText('10.5 of 20 h');
 
   await expect(page.getByText('1 reflection needed')).toBeVisible();
-  await row(page, 'Seating workshop').click();
+  await card(page, 'Seating workshop').click();
   await field(page, 'Reflection').fill('Pelvis first, then <everything> else.');
   await button(page, 'Save').click();
-  await expect(row(page, 'Waiting to sync')).toBeVisible();
+  await expect(card(page, 'Waiting to sync')).toBeVisible();
   await context.setOffline(false);
   await button(page, 'Target and year').click();
   await field(page, 'Yearly target').fill('10');
@@ -51,7 +49,7 @@ test('CPD logged offline counts at once, earns a badge and reaches the summary',
   ])
     expect(summary).toContain(words);
 
-  await row(page, 'Seating workshop').click();
+  await card(page, 'Seating workshop').click();
   await button(page, 'Delete activity').click();
   await button(page.getByRole('dialog'), 'Delete activity').click();
   await expect(page.getByText('Nothing logged in this year')).toBeVisible();
@@ -99,7 +97,7 @@ test('a user edits their profile, signs out a lost phone and changes their passw
   await expect(button(page, 'Edit profile')).toBeVisible();
   await expect(page.getByText('Otago')).toBeVisible();
 
-  await row(page, 'Signed-in devices').click();
+  await card(page, 'Signed-in devices').click();
   await button(page, 'Sign out Firefox on Android').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByText('Firefox on Android')).toHaveCount(0);
@@ -107,7 +105,7 @@ test('a user edits their profile, signs out a lost phone and changes their passw
   await expect(button(phone, 'Sign in')).toBeVisible();
 
   await button(page, 'Back').click();
-  await row(page, 'Change password').click();
+  await card(page, 'Change password').click();
   await field(page, 'Current password').fill('not my password');
   await field(page, 'New password').fill('a brand new phrase');
   await button(page, 'Change password').click();
@@ -115,7 +113,7 @@ test('a user edits their profile, signs out a lost phone and changes their passw
   await field(page, 'Current password').fill(me.password);
   await button(page, 'Change password').click();
   await expect(page).toHaveURL(/settings$/);
-  await row(page, 'Signed-in devices').click();
+  await card(page, 'Signed-in devices').click();
   await expect(page.getByText('You are not signed in anywhere else.')).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { mailedCode, newAccount, newAddress } from './support/accounts';
+import { mailedCode, newAccount, newAddress, openAs } from './support/accounts';
 import { button, choose, expect, field, test } from './support/test';
 
 const home = (page) => page.getByRole('link', { name: 'Home' });
@@ -58,4 +58,11 @@ test('signing in by code carries on to the address that was opened', async ({ pa
   await button(page, 'Confirm').click();
   await expect(home(page)).toBeVisible();
   await expect(page).toHaveURL('/clients');
+});
+
+test('a state is found by its abbreviation', async ({ page }) => {
+  await openAs(page, await newAccount(null));
+  await page.getByRole('button', { name: 'State or region' }).click();
+  await page.getByRole('searchbox').fill('NSW');
+  await expect(page.getByRole('radio')).toHaveText([/New South Wales/]);
 });

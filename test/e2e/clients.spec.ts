@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { bradenBody, clientBody, measurementBody, reportBody } from '../support/bodies';
 import { newAccount, openAs } from './support/accounts';
+import { store } from './support/assessing';
 import { atPhoneAndDesktop, button, choose, expect, field, test } from './support/test';
 
 const EMPTY = 'No clients yet – add your first client';
-const add = (account, collection, body) =>
-  account.put(`/${collection}/${randomUUID()}`, { ...body, updatedAt: new Date() });
 const stored = (account, collection) => expect.poll(async () => (await account.get(`/${collection}`)).items);
 
 atPhoneAndDesktop(() => {
@@ -36,10 +34,10 @@ atPhoneAndDesktop(() => {
 
   test('Acceptance check 12: deleting a client removes their assessments and reports', async ({ page }) => {
     const account = await newAccount();
-    const { id } = await add(account, 'clients', clientBody());
-    const assessments = await Promise.all([1, 2].map(() => add(account, 'assessments', bradenBody(id))));
-    await add(account, 'measurements', measurementBody(id));
-    const report = await add(account, 'reports', reportBody(id, { assessmentIds: [assessments[0].id] }));
+    const { id } = await store(account, 'clients', clientBody());
+    const assessments = await Promise.all([1, 2].map(() => store(account, 'assessments', bradenBody(id))));
+    await store(account, 'measurements', measurementBody(id));
+    const report = await store(account, 'reports', reportBody(id, { assessmentIds: [assessments[0].id] }));
     await openAs(page, account, `/clients/${id}`);
 
     for (const answer of ['Cancel', 'Delete client']) {
@@ -57,7 +55,7 @@ atPhoneAndDesktop(() => {
 
 test('every client field and measure survives Back, a save and a reload', async ({ page }) => {
   const account = await newAccount();
-  await add(account, 'clients', clientBody({ displayName: 'otaki sample', dob: '1938-04-03' }));
+  await store(account, 'clients', clientBody({ displayName: 'otaki sample', dob: '1938-04-03' }));
   await openAs(page, account, '/clients');
   await button(page, 'Add client').click();
   await field(page, 'Name').fill('Ōtaki Sample');
@@ -120,15 +118,15 @@ test('every client field and measure survives Back, a save and a reload', async 
 
 test('the list searches, sorts, archives and restores, and shows one client at a time', async ({ page }) => {
   const account = await newAccount();
-  const early = await add(
+  const early = await store(
     account,
     'clients',
     clientBody({ displayName: "Ann O'Sample", identifier: '20417' }),
   );
-  const late = await add(account, 'clients', clientBody({ displayName: 'Zoe Ōtaki' }));
-  await add(account, 'assessments', bradenBody(early.id));
-  await add(account, 'measurements', measurementBody(early.id));
-  await add(account, 'assessments', bradenBody(late.id, { completedAt: '2026-07-01T00:00:00.000Z' }));
+  const late = await store(account, 'clients', clientBody({ displayName: 'Zoe Ōtaki' }));
+  await store(account, 'assessments', bradenBody(early.id));
+  await store(account, 'measurements', measurementBody(early.id));
+  await store(account, 'assessments', bradenBody(late.id, { completedAt: '2026-07-01T00:00:00.000Z' }));
   await openAs(page, account, '/clients');
 
   const cards = page.getByRole('button', { name: /^(Ann|Zoe) / });

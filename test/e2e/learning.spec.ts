@@ -4,12 +4,10 @@ import { courseEdit, webinarEdit } from '../support/learning';
 import { pdfText } from '../support/pdf';
 import { newAccount, openAs, sampleAccount } from './support/accounts';
 import { downloadBytes } from './support/files';
-import { button, choose, expect, field, SIZES, test } from './support/test';
+import { button, card, choose, expect, field, heading, SIZES, test } from './support/test';
 
 const POSTURE = 'Foundations of seated posture';
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const card = (page, name) => page.getByRole('button', { name });
 const group = (scope, name) => scope.getByRole('group', { name, exact: true });
 const agree = (page, action) => button(page.getByRole('dialog'), action).click();
 const courseNamed = async (account, name) =>

@@ -1,6 +1,7 @@
 import { ADMIN_PATHS, MEMBER_PATHS } from '../../app/navigation/screen-paths';
 import { newAccount, openAs, sampleAccount } from './support/accounts';
-import { button, expect, field, test } from './support/test';
+import { addClient } from './support/assessing';
+import { button, expect, field, SIZES, test } from './support/test';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-00000000dead';
 const DESTINATIONS = [
@@ -61,4 +62,12 @@ test('the second click of a double click does not act on the next screen', async
   await page.mouse.down({ clickCount: 2 });
   await page.mouse.up({ clickCount: 2 });
   await expect(page.getByRole('status', { name: 'Running score' })).toContainText('0 of 6 answered');
+});
+
+test('a link to the last tab of a client scrolls that tab into view on a phone', async ({ page }) => {
+  const account = await newAccount();
+  const client = await addClient(account);
+  await page.setViewportSize(SIZES.phone);
+  await openAs(page, account, `/clients/${client.id}?tab=profile`);
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeInViewport({ ratio: 1 });
 });

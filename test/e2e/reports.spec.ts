@@ -8,7 +8,7 @@ import {
   putNew,
   WATERLOW,
 } from '../support/report-cases';
-import { newAccount, openAs } from './support/accounts';
+import { newAccount, openAs, sampleAccount } from './support/accounts';
 import { downloadFrom } from './support/files';
 import { button, expect, field, SIZES, test } from './support/test';
 
@@ -170,4 +170,15 @@ test('offline, Export prints the report alone, and the client’s whole record e
     assessments: [{ score: 20, answers: WATERLOW }],
     reports: [{ id, status: 'issued' }],
   });
+});
+
+test('a draft’s preview stays at the top while its product loads', async ({ page }) => {
+  await openAs(page, await sampleAccount('clinician'), '/reports');
+  await page.route('**/api/products*', async (route) => {
+    await expect(preview(page)).toContainText('Draft, not issued');
+    await route.continue();
+  });
+  await page.getByRole('button', { name: /^Aroha Te Rangi/ }).click();
+  await expect(preview(page).locator('img')).toBeAttached();
+  await expect(preview(page).getByRole('heading', { level: 1 })).toBeInViewport();
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Hero } from '@/ui-kit/Hero';
+import { HeroFigures } from '@/ui-kit/HeroFigures';
 import { formatStart } from '@domain/learning/timetable';
 import type { WebinarRow } from '@domain/learning/webinar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
 import { Section } from '@/components/Section';
@@ -20,7 +21,7 @@ import { RoomButton, StatusPill } from '@/features/learning-admin/components/Web
 import { useRemoval } from '@/features/learning-admin/removal.vm';
 import { useSize } from '@/lib/layout';
 import type { ScreenProps } from '@/lib/routes';
-import { MetricCard } from '@/ui-kit/MetricCard';
+import { joinDetails } from '@domain/text';
 
 /** Where a webinar is run from: its room is opened and closed here, and its attendance read. */
 export function AdminWebinar({ navigation, route }: ScreenProps<'AdminWebinar'>): ReactNode {
@@ -55,11 +56,11 @@ export function AdminWebinar({ navigation, route }: ScreenProps<'AdminWebinar'>)
                   <StatusPill webinar={webinar} />
                   <Text variant="item">{formatStart(webinar.startsAt, webinar.timeZone)}</Text>
                   <Text variant="caption" quiet>
-                    {[
+                    {joinDetails(
                       t('minutes', { count: webinar.durationMin }),
                       t('cpdHours', { count: webinar.cpdHours }),
                       t('admin.room', { name: webinar.roomName }),
-                    ].join(' · ')}
+                    )}
                   </Text>
                 </Column>
                 <Row wrap gap="sm">
@@ -78,23 +79,15 @@ export function AdminWebinar({ navigation, route }: ScreenProps<'AdminWebinar'>)
                 </Row>
               </Row>
             </Card>
-            <Grid min={160} most={3}>
-              <MetricCard
-                icon="bell-check-outline"
-                title={t('webinar.registered')}
-                value={String(webinar.registered)}
+            <Hero>
+              <HeroFigures
+                figures={[
+                  { label: t('webinar.registered'), value: webinar.registered },
+                  { label: t('webinar.attended'), value: webinar.attended },
+                  { label: t('admin.credited'), value: webinar.credited },
+                ]}
               />
-              <MetricCard
-                icon="account-group-outline"
-                title={t('webinar.attended')}
-                value={String(webinar.attended)}
-              />
-              <MetricCard
-                icon="certificate-outline"
-                title={t('admin.credited')}
-                value={String(webinar.credited)}
-              />
-            </Grid>
+            </Hero>
             <Section title={t('admin.attendance')}>
               <AttendeeTable webinarId={webinarId} />
             </Section>

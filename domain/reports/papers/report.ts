@@ -1,10 +1,11 @@
+import { credentials } from '../../accounts/author';
 import { assessmentDay, summarise } from '../../assessments/summary';
 import { MEASURES } from '../../clients/measures';
 import { formatDay } from '../../dates';
 import { html, type Content, type Html } from '../../documents/html';
 import { markupHtml } from '../../documents/markup';
 import type { Paper } from '../../documents/paper';
-import { credentials, dataTable, letterhead, pill } from '../../documents/parts';
+import { dataTable, letterhead, pill } from '../../documents/parts';
 import type { ReportBody } from '../../records/report';
 import { joinDetails } from '../../text';
 import { printable } from '../justification';

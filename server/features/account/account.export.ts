@@ -1,14 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 import { COLLECTIONS, type Collection } from '@domain/records/collections';
 import { asOwner, type Database } from '@server/db/database';
-import { versionsWhere } from '@server/features/records/records.queries';
+import { versionsWhere, readRecords, recordsWhere } from '@server/features/records/records.queries';
 import type { Services } from '@server/lib/services';
 import { badgesOf, certificatesOf } from '../cpd/cpd.queries';
 import { enrolments } from '../learning/learning.tables';
 import { toUser } from '../me/me.queries';
 import type { UserRow } from '../me/me.tables';
 import { notifications } from '../notifications/notifications.tables';
-import { readRecords, recordsWhere } from '../records/records.queries';
 import { records, recordVersions } from '../records/records.tables';
 import { reportPdfs } from '../reports/reports.tables';
 import { trialRequests } from '../trials/trials.tables';

@@ -49,6 +49,7 @@ export const assessments = {
     tooYoung: 'Choose a tool made for children.',
   },
   running: {
+    scale: 'Where this falls',
     title: 'Running score',
     soFar: 'so far',
     answered: '{{answered}} of {{of}} answered',

@@ -50,6 +50,11 @@ export const test = base.extend({
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+/** A pressable card or row, matched by part of its text. */
+export const card = (scope, name, role = 'button') => scope.getByRole(role, { name });
+
+export const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });
+
 export const field = (scope, name) => scope.getByLabel(name, { exact: true });
 
 /** Picks an option of a `SelectField`. */

@@ -1,8 +1,6 @@
 import { newAccount, openAs, sampleAccount } from '../support/accounts';
-import { button, expect } from '../support/test';
+import { button, expect, heading } from '../support/test';
 import { tour } from '../support/tour';
-
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 tour('the CPD log, inbox and settings', async ({ page, look }) => {
   async function visit(control, title, picture) {

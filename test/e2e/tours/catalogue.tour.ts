@@ -1,8 +1,6 @@
 import { openAs, sampleAccount } from '../support/accounts';
-import { button, expect } from '../support/test';
+import { button, card, expect } from '../support/test';
 import { tour } from '../support/tour';
-
-const card = (page, name, role = 'button') => page.getByRole(role, { name });
 
 tour('catalogue', async ({ page, look }) => {
   await openAs(page, await sampleAccount('clinician'), '/catalogue');

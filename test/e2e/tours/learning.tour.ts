@@ -1,9 +1,8 @@
 import { newAccount, openAs, sampleAccount } from '../support/accounts';
-import { button, expect } from '../support/test';
+import { button, card, expect } from '../support/test';
 import { tour } from '../support/tour';
 
-const card = (page, name) => page.getByRole('button', { name });
-const heading = (page, name) => expect(page.getByRole('heading', { name }).first()).toBeVisible();
+const expectHeading = (page, name) => expect(page.getByRole('heading', { name }).first()).toBeVisible();
 
 tour('courses', async ({ page, look }) => {
   const learner = await newAccount();
@@ -14,25 +13,25 @@ tour('courses', async ({ page, look }) => {
     await learner.post(`/courses/${course.id}/progress`, { lessonId: id, done: true });
   }
   await openAs(page, learner, '/learning');
-  await heading(page, course.title);
+  await expectHeading(page, course.title);
   await look('learning');
   await card(page, course.title).click();
-  await heading(page, 'Lessons');
+  await expectHeading(page, 'Lessons');
   await look('course');
   await button(page, 'Continue').click();
-  await heading(page, 'Three directions');
+  await expectHeading(page, 'Three directions');
   await look('lesson');
   await page.getByRole('radio', { name: 'Under the left sitting bone' }).click();
   await page.getByRole('heading', { name: 'Try it' }).scrollIntoViewIfNeeded();
   await look('lesson-question');
   await button(page, 'Finish course').click();
-  await heading(page, 'What next');
+  await expectHeading(page, 'What next');
   await look('course-finished');
 });
 
 tour('webinars', async ({ page, look }) => {
   await openAs(page, await newAccount(), '/learning?tab=webinars');
-  await heading(page, 'Upcoming');
+  await expectHeading(page, 'Upcoming');
   await look('webinars');
   await card(page, 'Hoisting in small homes').click();
   await button(page, 'Register').click();
@@ -53,7 +52,7 @@ tour('admin of learning', async ({ page, look }) => {
   await expect(card(page, 'Foundations of seated posture')).toBeVisible();
   await look('admin-courses');
   await card(page, 'Foundations of seated posture').click();
-  await heading(page, 'Details');
+  await expectHeading(page, 'Details');
   await look('admin-course');
   await card(page, 'Read the pelvis').click();
   await page.getByRole('group', { name: 'Part 1' }).scrollIntoViewIfNeeded();
@@ -63,9 +62,9 @@ tour('admin of learning', async ({ page, look }) => {
   await expect(card(page, 'What a pressure map')).toBeVisible();
   await look('admin-webinars');
   await card(page, 'What a pressure map').click();
-  await heading(page, 'Attendance');
+  await expectHeading(page, 'Attendance');
   await look('admin-webinar');
   await button(page, 'Edit').click();
-  await heading(page, 'Schedule');
+  await expectHeading(page, 'Schedule');
   await look('admin-webinar-editor');
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MOST_ROWS_LISTED, OUTCOMES, type ImportReport, type Outcome } from '@domain/admin/imports';
 import { TABLE_PAGE_SIZE } from '@domain/admin/table';
 import { keysOf } from '@domain/terms';
@@ -54,7 +55,8 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
                 icon={OUTCOME_LOOKS[outcome].icon}
                 tone={report[outcome] > 0 ? OUTCOME_LOOKS[outcome].tone : 'neutral'}
               />
-              <Column gap="none">
+              <Column gap="none" style={styles.figure}>
+                {' '}
                 <Text variant="section">{t('figure', { value: report[outcome] })}</Text>
                 <Text variant="caption" quiet>
                   {t(`imports.outcome.${outcome}`)}
@@ -92,3 +94,6 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
     </>
   );
 }
+
+// The same minimum in every card, so that they all wrap at the same width.
+const styles = StyleSheet.create({ figure: { minWidth: 76 } });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
@@ -15,6 +15,9 @@ const POINTS = [
   ['report', 'file-document-outline'],
   ['learn', 'school-outline'],
 ] as const;
+
+/** On a shorter screen the list would push the sign-in buttons out of view. */
+const MIN_HEIGHT_FOR_POINTS = 780;
 
 function HangingBob({ compact }: { compact?: boolean }): ReactNode {
   const scale = compact ? 0.5 : 1;
@@ -45,6 +48,8 @@ function HangingBob({ compact }: { compact?: boolean }): ReactNode {
 /** What Plumbline is for, beside the sign-in forms on desktop and on top of Welcome elsewhere. */
 export function Pitch({ large }: { large?: boolean }): ReactNode {
   const { t } = useTranslation('auth');
+  const { height } = useWindowDimensions();
+  const showPoints = large || height >= MIN_HEIGHT_FOR_POINTS;
   return (
     <Hero style={[styles.pitch, large && styles.large]}>
       {large && <HangingBob />}
@@ -55,18 +60,21 @@ export function Pitch({ large }: { large?: boolean }): ReactNode {
         </Text>
         <Text color={colors.white}>{t('welcome.lead')}</Text>
       </Column>
-      <Column>
-        {POINTS.map(([point, icon]) => (
-          <Row key={point}>
-            <View style={styles.disc}>
-              <Icon name={icon} size={20} color={colors.white} />
-            </View>
-            <Text strong fill color={colors.white}>
-              {t(`welcome.${point}`)}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+      {showPoints && (
+        <Column>
+          {' '}
+          {POINTS.map(([point, icon]) => (
+            <Row key={point}>
+              <View style={styles.disc}>
+                <Icon name={icon} size={20} color={colors.white} />
+              </View>
+              <Text strong fill color={colors.white}>
+                {t(`welcome.${point}`)}
+              </Text>
+            </Row>
+          ))}{' '}
+        </Column>
+      )}{' '}
     </Hero>
   );
 }

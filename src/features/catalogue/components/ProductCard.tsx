@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, space } from '@/styles';
+import { joinDetails } from '@domain/text';
 import { Findings, VerdictPill } from './Findings';
 import { Price } from './Price';
 import { ProductImage } from './ProductImage';
@@ -42,7 +43,7 @@ function Words({ product, fit }: Listing): ReactNode {
       <Text variant="item" numberOfLines={3}>
         {product.name}
       </Text>
-      {!fit && figures.length > 0 && <Text variant="caption">{figures.join(' · ')}</Text>}
+      {!fit && figures.length > 0 && <Text variant="caption">{joinDetails(...figures)}</Text>}
     </Column>
   );
 }

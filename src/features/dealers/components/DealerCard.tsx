@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAppNavigation } from '@/lib/routes';
 import { colors, radius, space } from '@/styles';
+import { joinDetails } from '@domain/text';
 import type { Entry } from '../locator.vm';
 import { ContactButton } from './ContactButton';
 import { DealerSummary } from './DealerSummary';
@@ -41,7 +42,7 @@ export function DealerCard({ dealer, heading, selected, onPress }: Props): React
           <DealerSummary dealer={dealer} selected={selected} />
           {dealer.services.length > 0 && (
             <Text variant="caption" color={colors.teal}>
-              {services.join(' · ')}
+              {joinDetails(...services)}
             </Text>
           )}
         </Touchable>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import type { Control, FieldPath } from 'react-hook-form';
+import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { SwitchField } from '@/components/form/ToggleField';
 import { UploadField } from '@/features/admin/components/UploadField';
+import { Cover } from '@/features/learning/components/Cover';
+import { useSize } from '@/lib/layout';
 
 type Publishable = { active: boolean; coverUrl?: string | null };
 
@@ -16,9 +18,12 @@ export function PublishingFields<V extends Publishable>({
   publishedHint: string;
 }): ReactNode {
   const { t } = useTranslation('learning');
+  const isDesktop = useSize() === 'desktop';
+  const coverUrl = useWatch({ control, name: 'coverUrl' as FieldPath<V> }) as Publishable['coverUrl'];
   return (
     <>
-      <Card title={t('admin.status')} gap="xs">
+      <Card gap="xs">
+        {isDesktop && <Cover url={coverUrl ?? null} icon="image-outline" />}
         <SwitchField
           control={control}
           name={'active' as FieldPath<V>}

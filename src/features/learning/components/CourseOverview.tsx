@@ -14,6 +14,7 @@ import { useSize } from '@/lib/layout';
 import { useAppNavigation } from '@/lib/routes';
 import { radius } from '@/styles';
 import { HeroChips } from '@/ui-kit/Hero';
+import { joinDetails } from '@domain/text';
 import { useCourseOpener } from '../player.vm';
 import { Beside } from './Beside';
 import { CourseProgress, CourseRewards } from './CourseStanding';
@@ -32,7 +33,7 @@ export function CourseOverview({ course }: { course: Course }): ReactNode {
     <Page
       back
       title={title}
-      subtitle={isPhone ? facts.join(' · ') : undefined}
+      subtitle={isPhone ? joinDetails(...facts) : undefined}
       footer={isPhone && <Button {...opener} />}
     >
       {!course.active && <Notice tone="neutral" text={t('course.retired')} />}

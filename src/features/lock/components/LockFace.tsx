@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { Column } from '@/components/Stack';
-import { EmptyView } from '@/components/state/EmptyView';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/styles';
+import { Hero } from '@/ui-kit/Hero';
 import { Logo } from '@/ui-kit/Logo';
 
 type Props = { title: string; body?: string; children?: ReactNode };
@@ -12,12 +15,24 @@ export function LockFace({ title, body, children }: Props): ReactNode {
     <View role="main" style={StyleSheet.absoluteFill}>
       <Page>
         <Column justify="center" style={styles.face}>
-          <Column align="center">
-            <Logo />
-          </Column>
-          <View>
-            <EmptyView icon="fingerprint" title={title} body={body} />
-          </View>
+          <Hero style={styles.hero}>
+            <Logo color={colors.white} />
+            <View style={styles.ring}>
+              <View style={styles.ring}>
+                <View style={styles.disc}>
+                  <Icon name="fingerprint" size={52} color={colors.teal} />
+                </View>
+              </View>
+            </View>
+            <Column gap="xs">
+              <Text variant="section" center heading={2} color={colors.white}>
+                {title}
+              </Text>
+              <Text center color={colors.white}>
+                {body}
+              </Text>
+            </Column>
+          </Hero>
           {children}
         </Column>
       </Page>
@@ -27,4 +42,7 @@ export function LockFace({ title, body, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1, width: '100%', maxWidth: 380, alignSelf: 'center' },
+  hero: { alignItems: 'center', gap: space.xl, paddingVertical: space.xxl, marginBottom: space.xs },
+  ring: { padding: space.lg, borderRadius: radius.round, backgroundColor: 'rgba(255, 255, 255, 0.1)' },
+  disc: { padding: space.lg, borderRadius: radius.round, backgroundColor: colors.card },
 });

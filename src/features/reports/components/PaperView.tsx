@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
+import type { PaperViewProps } from './paper-view-props';
 
 /** Shows a framed page of HTML, with its scripts off. */
-export function PaperView({ html, label }: { html: string; label: string }): ReactNode {
+export function PaperView({ html, label }: PaperViewProps): ReactNode {
   return (
     <WebView
       aria-label={label}

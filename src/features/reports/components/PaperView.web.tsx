@@ -1,8 +1,9 @@
 import morphdom from 'morphdom';
 import { useEffect, useState, type ReactNode } from 'react';
+import type { PaperViewProps } from './paper-view-props';
 
-/** Changes only what differs, so pictures do not flicker, and brings the first change into view. */
-function update(body: HTMLElement, html: string): void {
+/** Changes only what differs, so pictures do not flicker. Returns the first element that changed. */
+function update(body: HTMLElement, html: string): Element | undefined {
   let changed: Element | undefined;
   morphdom(body, new DOMParser().parseFromString(html, 'text/html').body, {
     childrenOnly: true,
@@ -16,13 +17,16 @@ function update(body: HTMLElement, html: string): void {
         changed = added as Element;
     },
   });
-  changed?.scrollIntoView({ block: 'nearest' });
+  return changed;
 }
 
-export function PaperView({ html, label }: { html: string; label: string }): ReactNode {
+export function PaperView({ html, label, scrollToChanges }: PaperViewProps): ReactNode {
   const [first] = useState(html);
   const [body, setBody] = useState<HTMLElement>();
-  useEffect(() => body && update(body, html), [body, html]);
+  useEffect(() => {
+    const changedElement = body && update(body, html);
+    if (scrollToChanges) changedElement?.scrollIntoView({ block: 'nearest' });
+  }, [body, html, scrollToChanges]);
   return (
     <iframe
       title={label}

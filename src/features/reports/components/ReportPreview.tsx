@@ -9,10 +9,10 @@ import { loadTypesetter } from '@/lib/documents/load-typesetter';
 import { colors, shadows } from '@/styles';
 import { PaperView } from './PaperView';
 
-type Props = { report: ReportBody & { id: string }; snapshot: Snapshot };
+type Props = { report: ReportBody & { id: string }; snapshot: Snapshot; scrollToChanges?: boolean };
 
 /** The report's own template, so what is seen here is what is printed. */
-export function ReportPreview({ report, snapshot }: Props): ReactNode {
+export function ReportPreview({ report, snapshot, scrollToChanges }: Props): ReactNode {
   const { t } = useTranslation('reports');
   const wanted = snapshot.products.map(({ picture }) => ({ picture }));
   const materials = useQuery({
@@ -35,6 +35,7 @@ export function ReportPreview({ report, snapshot }: Props): ReactNode {
       {({ framed, reportPaper, fonts, pictures }) => (
         <View style={styles.sheet}>
           <PaperView
+            scrollToChanges={scrollToChanges}
             label={t('builder.previewName')}
             html={framed(reportPaper(report, snapshot, pictures), fonts)}
           />

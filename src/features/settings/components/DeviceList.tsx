@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/Notice';
+import { HeroChips } from '@/ui-kit/Hero';
 import type { Device } from '@domain/accounts/security';
 import { formatTime } from '@domain/dates';
 import { Button } from '@/components/Button';
@@ -12,6 +14,7 @@ import { toast } from '@/components/toast';
 import { relativeDay, useToday } from '@/lib/clock';
 import { signOutDevices } from '../settings.api';
 import { SettingRow } from './SettingRow';
+import { SettingsHero } from './SettingsHero';
 
 const ICONS: Record<Device['kind'], IconName> = { phone: 'cellphone', tablet: 'tablet', computer: 'laptop' };
 
@@ -20,6 +23,7 @@ type Props = { devices: Device[]; onChanged: () => Promise<unknown> };
 export function DeviceList({ devices, onChanged }: Props): ReactNode {
   const { t } = useTranslation('settings');
   const today = useToday();
+  const currentDevice = devices.find(({ current }) => current);
   const others = devices.filter(({ current }) => !current);
 
   async function signOut(title: string, id?: string): Promise<void> {
@@ -28,22 +32,21 @@ export function DeviceList({ devices, onChanged }: Props): ReactNode {
     toast.done(t('devices.signedOut'));
   }
 
-  function row({ id, name, kind, current, signedInAt, lastActiveAt }: Device): ReactNode {
-    const at = current ? signedInAt : lastActiveAt;
+  const formatWhen = (at: string): { day: string; time: string } => ({
+    day: relativeDay(at, today),
+    time: formatTime(at),
+  });
+
+  function row({ id, name, kind, lastActiveAt }: Device): ReactNode {
     const action = t('devices.signOutOne', { name });
     return (
       <SettingRow
         key={id}
         icon={ICONS[kind]}
         title={name}
-        subtitle={t(current ? 'devices.signedIn' : 'devices.lastActive', {
-          day: relativeDay(at, today),
-          time: formatTime(at),
-        })}
+        subtitle={t('devices.lastActive', formatWhen(lastActiveAt))}
         trailing={
-          !current && (
-            <Button variant="text" label={t('signOut')} name={action} onPress={() => signOut(action, id)} />
-          )
+          <Button variant="text" label={t('signOut')} name={action} onPress={() => signOut(action, id)} />
         }
       />
     );
@@ -51,9 +54,11 @@ export function DeviceList({ devices, onChanged }: Props): ReactNode {
 
   return (
     <>
-      <Card title={t('devices.current')}>
-        <Rows>{devices.filter(({ current }) => current).map(row)}</Rows>
-      </Card>
+      {currentDevice && (
+        <SettingsHero icon={ICONS[currentDevice.kind]} title={t('devices.current')} body={currentDevice.name}>
+          <HeroChips labels={[t('devices.signedIn', formatWhen(currentDevice.signedInAt))]} />
+        </SettingsHero>
+      )}
       <Card title={t('devices.others')}>
         {others.length > 0 ? <Rows>{others.map(row)}</Rows> : <Text quiet>{t('devices.noOthers')}</Text>}
         {others.length > 1 && (
@@ -64,9 +69,7 @@ export function DeviceList({ devices, onChanged }: Props): ReactNode {
           />
         )}
       </Card>
-      <Text variant="caption" quiet>
-        {t('devices.note')}
-      </Text>
+      <Notice icon="shield-lock-outline" text={t('devices.note')} />
     </>
   );
 }

@@ -41,7 +41,9 @@ export function ProfileHero(): ReactNode {
           <Text variant={isPhone ? 'section' : 'page'} color={colors.white} heading={2}>
             {me.name}
           </Text>
-          <Text color={colors.white}>{me.email}</Text>
+          <Text variant={isPhone ? 'caption' : 'body'} color={colors.white}>
+            {me.email}
+          </Text>
         </Column>
         {!isPhone && edit}
       </Row>

@@ -10,6 +10,7 @@ import { Pill, type PillProps } from '@/components/Pill';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { BandScale } from '@/ui-kit/BandScale';
+import { joinDetails } from '@domain/text';
 import { useWorksheetState } from '../../worksheet.store';
 import { Subtotals } from '../Subtotals';
 
@@ -29,7 +30,7 @@ export function ScoreSoFar({ instrument, evaluation, roomy }: Props & { evaluati
     if (band && band !== NOT_BANDED)
       return { label: roomy ? (band.long ?? band.label) : shortBand(instrument, band), tone: band.tone };
     if (subtotals.length > 0 && !roomy)
-      return { label: subtotals.map((part) => `${part.label} ${part.score}`).join(' · '), tone: 'brand' };
+      return { label: joinDetails(...subtotals.map((part) => `${part.label} ${part.score}`)), tone: 'brand' };
     const [from, to] = possible.map((end) => shortBand(instrument, end).toLowerCase());
     if (!from || progress.answered === 0) return undefined;
     return { label: t('running.provisional', { band: to ? t('running.between', { from, to }) : from }) };

@@ -16,6 +16,7 @@ import type { Opening } from '../../opening.vm';
 import { useWorksheetState, WorksheetContext, type Worksheet } from '../../worksheet.store';
 import { Anchor } from './Anchor';
 import { Closing } from './Closing';
+import { OutcomeScale } from './OutcomeScale';
 import { Outstanding } from './Outstanding';
 import { RunningScore } from './RunningScore';
 import { Sections } from './Sections';
@@ -108,6 +109,7 @@ export function WorksheetPage({
           />
           <Anchor ref={anchor(null)} label={t('form.end')}>
             {!isDesktop && outstanding}
+            {!isDesktop && <OutcomeScale instrument={instrument} />}
             <Closing instrument={instrument} />
           </Anchor>
         </Anchor>

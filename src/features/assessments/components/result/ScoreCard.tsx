@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { NOT_BANDED } from '@domain/assessments/bands';
 import { changeSince } from '@domain/assessments/change';
@@ -66,11 +67,11 @@ export function ScoreCard({ assessment, previous, explanation }: Props): ReactNo
   const scale = bandScale(instrument, assessment);
   return (
     <Card>
-      <Row role="group" aria-label={t('result.score')} wrap={score !== undefined} justify="space-between">
+      <Row role="group" aria-label={t('result.score')} wrap justify="space-between">
         {score === undefined ? (
           <>
             <IconTile icon={BAND_ICONS[tone]} tone={tone} size={56} />
-            <Text variant="section" fill color={tones[tone].text}>
+            <Text variant="section" fill color={tones[tone].text} style={styles.pathway}>
               {band}
             </Text>
           </>
@@ -102,3 +103,6 @@ export function ScoreCard({ assessment, previous, explanation }: Props): ReactNo
     </Card>
   );
 }
+
+// Wide enough for "prevention/treatment", which would otherwise break mid-word.
+const styles = StyleSheet.create({ pathway: { minWidth: 228 } });
