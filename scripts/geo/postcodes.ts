@@ -9,6 +9,7 @@ type Row = Record<'postcode' | 'locality' | 'state', string> &
   Record<'lat' | 'long' | 'Lat_precise' | 'Long_precise', number>;
 type Locality = Point & { postcode: string; name: string; region: string };
 type District = Record<'from' | 'to' | 'region' | 'locality' | 'centredOn', string>;
+type ExtraTown = Record<'name' | 'region' | 'lat' | 'lng', string>;
 type TownsNamed = (name: string, region: string) => Town[];
 
 const SAME_TOWN_KM = 60;
@@ -64,14 +65,19 @@ function australianPostcodes(source: NodeJS.Require, townsNamed: TownsNamed, tow
   });
 }
 
+const readCsv = <T>(name: string): T[] =>
+  parse<T>(readFileSync(path.join(__dirname, name)), { columns: true });
+
 function newZealandDistricts(townsNamed: TownsNamed): Range[] {
-  const districts = parse<District>(readFileSync(path.join(__dirname, 'nz-districts.csv')), {
-    columns: true,
-  });
-  return districts.map(({ from, to, region, locality, centredOn }) => {
-    const [town] = townsNamed(centredOn || locality, `NZ-${region}`);
-    if (!town) throw new Error(`GeoNames has no ${centredOn || locality} in ${region}`);
-    return [from, to, town.region, locality, ...compact(town)];
+  // Positions of the district centres that the GeoNames extracts lack.
+  const extraTowns = readCsv<ExtraTown>('nz-towns.csv');
+  return readCsv<District>('nz-districts.csv').map(({ from, to, region, locality, centredOn }) => {
+    const name = centredOn || locality;
+    const town =
+      townsNamed(name, `NZ-${region}`)[0] ??
+      extraTowns.find((extra) => extra.name === name && extra.region === region);
+    if (!town) throw new Error(`No position is known for ${name} in ${region}`);
+    return [from, to, `NZ-${region}`, locality, ...compact({ lat: Number(town.lat), lng: Number(town.lng) })];
   });
 }
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { dealerEditorSchema } from '@domain/dealers/dealer';
+import { kmBetween } from '@domain/dealers/geography';
 import { REGIONS } from '@domain/regions';
 import { placeOfPostcode } from '@server/features/dealers/dealers.postcodes';
 import { ranges } from '../../assets/geo/postcodes.json';
@@ -44,6 +45,18 @@ test.each([
   ['8016', 'NZ', 'NZ-CIT'],
 ])('%s in %s is in %s', (postcode, country, region) => {
   expect(placeOfPostcode(postcode, country).region).toBe(region);
+});
+
+test.each([
+  ['4200', 'Waipukurau', -40.0, 176.56],
+  ['4702', 'Feilding', -40.23, 175.57],
+  ['7300', 'Kaikōura', -42.4, 173.68],
+  ['7520', 'Akaroa', -43.8, 172.97],
+  ['7901', 'Twizel', -44.26, 170.1],
+  ['8941', 'Diamond Harbour', -43.63, 172.73],
+  ['9720', 'Winton', -46.14, 168.32],
+])('New Zealand postcode %s is within 10 km of %s', (postcode, _town, lat, lng) => {
+  expect(kmBetween(placeOfPostcode(postcode, 'NZ'), { lat, lng })).toBeLessThan(10);
 });
 
 test('the postcode table reaches every region, overlaps nowhere, and gives positions that a dealer may have', () => {
