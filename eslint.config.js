@@ -44,6 +44,14 @@ module.exports = defineConfig([
           message: 'It does nothing on the web. Use confirm().',
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'Prettier adds this space when it wraps a line. Phones reject text outside <Text>.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'form', property: 'watch', message: 'It goes stale under React Compiler. Use useWatch.' },

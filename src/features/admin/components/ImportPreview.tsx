@@ -56,7 +56,6 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
                 tone={report[outcome] > 0 ? OUTCOME_LOOKS[outcome].tone : 'neutral'}
               />
               <Column gap="none" style={styles.figure}>
-                {' '}
                 <Text variant="section">{t('figure', { value: report[outcome] })}</Text>
                 <Text variant="caption" quiet>
                   {t(`imports.outcome.${outcome}`)}

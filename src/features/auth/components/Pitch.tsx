@@ -62,7 +62,6 @@ export function Pitch({ large }: { large?: boolean }): ReactNode {
       </Column>
       {showPoints && (
         <Column>
-          {' '}
           {POINTS.map(([point, icon]) => (
             <Row key={point}>
               <View style={styles.disc}>
@@ -72,9 +71,9 @@ export function Pitch({ large }: { large?: boolean }): ReactNode {
                 {t(`welcome.${point}`)}
               </Text>
             </Row>
-          ))}{' '}
+          ))}
         </Column>
-      )}{' '}
+      )}
     </Hero>
   );
 }
