@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore, type StoreApi } from 'zustand';
 import type { SaveState } from '@/lib/autosave';
@@ -13,7 +13,6 @@ const LOOKS = {
 /** Whether a draft that saves itself has been stored. */
 export function SavePill({ store }: { store: StoreApi<SaveState> }): ReactNode {
   const { t } = useTranslation('assessments');
-  // Deferred, so that the change being saved is painted first.
-  const state = useDeferredValue(useStore(store));
+  const state = useStore(store);
   return state !== 'untouched' && <Pill {...LOOKS[state]} label={t(`form.${state}`)} />;
 }
