@@ -1,19 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { newAccount, openAs, sampleAccount } from './support/accounts';
-import { downloadBytes, giveFile } from './support/files';
-import { button, choose, expect, field, SIZES, test } from './support/test';
+import { downloadBytes, giveFile, giveFiles } from './support/files';
+import { atPhoneAndDesktop, button, card, choose, expect, field, SIZES, test } from './support/test';
 
 test.use({ viewport: SIZES.desktop });
 
 const unique = () => randomUUID().slice(0, 8);
 const lineOf = (page, line) => page.getByRole('group', { name: `Line ${line}`, exact: true });
+const getUploadProgress = (page) => page.getByRole('progressbar', { name: 'Upload progress' });
+const createPicture = () =>
+  sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
 
 test('a product is added, found by a clinician, and deactivated', async ({ page, anotherDevice }) => {
   const name = `Zephyr stool ${unique()}`;
-  const picture = await sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+  const picture = await createPicture();
   await openAs(page, await sampleAccount('admin'), '/admin/products');
   await button(page, 'Add product').click();
   await field(page, 'Name').fill(name);
@@ -168,7 +171,41 @@ test('saving a product during an upload shows an error', async ({ page }) => {
   await page.getByRole('radio', { name: 'Seating' }).click();
   await page.route('**/api/admin/files*', () => undefined);
   await giveFile(page, 'Upload a document', 'Care guide.pdf', '%PDF-1.7\n%%EOF');
-  await expect(page.getByRole('progressbar', { name: 'Upload progress' })).toBeVisible();
+  await expect(getUploadProgress(page)).toBeVisible();
   await button(page, 'Save product').click();
   await expect(page.getByText('A file is still uploading.')).toBeVisible();
+});
+
+atPhoneAndDesktop(() => {
+  test('finished uploads do not move the controls below them', async ({ page }) => {
+    const buffer = await createPicture();
+    const heldRoutes = [];
+    await openAs(page, await sampleAccount('admin'), '/admin/products/new');
+    await page.route('**/api/admin/files*', (route) => heldRoutes.push(route));
+    await giveFiles(page, 'Upload a picture', [
+      { name: 'front.png', buffer },
+      { name: 'side view with the footplates and both armrests removed.png', buffer },
+    ]);
+    await expect(getUploadProgress(page).first()).toBeVisible();
+    const documentButton = card(page, 'Upload a document');
+    const initialBox = await documentButton.boundingBox();
+
+    for (const count of [1, 2]) {
+      await expect.poll(() => heldRoutes.length).toBe(count);
+      await heldRoutes.at(-1).continue();
+      await expect(page.getByText(/\.webp$/)).toHaveCount(count);
+      expect(await documentButton.boundingBox()).toEqual(initialBox);
+    }
+  });
+});
+
+test('a rejected file is named, and the files after it still upload', async ({ page }) => {
+  await openAs(page, await sampleAccount('admin'), '/admin/products/new');
+  await giveFiles(page, 'Upload a picture', [
+    { name: 'front.png', buffer: Buffer.from('<svg/>') },
+    { name: 'side.png', buffer: await createPicture() },
+  ]);
+  await expect(page.getByText('front.png: That file is not in JPEG, PNG or WebP format.')).toBeVisible();
+  await expect(page.getByText('side.webp')).toBeVisible();
+  await expect(getUploadProgress(page)).toHaveCount(0);
 });

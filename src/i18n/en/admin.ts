@@ -39,6 +39,7 @@ export const admin = {
     sending: 'Sending {{name}}',
     checking: 'Checking {{name}}',
     progress: 'Upload progress',
+    failed: '{{name}}: {{reason}}',
     pending: 'A file is still uploading. Save when it has finished.',
     tooMany_one: 'There is room for only one file.',
     tooMany_other: 'There is room for only {{count}} more files.',

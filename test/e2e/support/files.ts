@@ -1,11 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
-/** Presses a button that asks for a file, and gives it one. */
-export async function giveFile(page, label, name, content) {
-  const asked = page.waitForEvent('filechooser');
+/** Clicks a button that opens the file chooser, and selects the given `{ name, buffer }` files. */
+export async function giveFiles(page, label, files) {
+  const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: label }).click();
-  await (await asked).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await (await chooser).setFiles(files.map((file) => ({ ...file, mimeType: 'application/octet-stream' })));
 }
+
+export const giveFile = (page, label, name, content) =>
+  giveFiles(page, label, [{ name, buffer: Buffer.from(content) }]);
 
 export async function downloadFrom(page, control) {
   const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);

@@ -17,11 +17,12 @@ type Props = {
   limit: FileLimit;
   most?: number;
   sending?: Sending;
+  disabled?: boolean;
   onFiles: (files: File[]) => Promise<unknown>;
 };
 
 /** Takes files by a press or a drop, shows how far they have gone, and keeps the reason for a refusal in view. */
-export function FileButton({ label, limit, most = 1, sending, onFiles }: Props): ReactNode {
+export function FileButton({ label, limit, most = 1, sending, disabled, onFiles }: Props): ReactNode {
   const { t } = useTranslation('admin');
   const [problem, setProblem] = useState<string>();
   const [isUnderFile, setUnderFile] = useState(false);
@@ -29,7 +30,7 @@ export function FileButton({ label, limit, most = 1, sending, onFiles }: Props):
     sending && t(sending.fraction < 1 ? 'upload.sending' : 'upload.checking', { name: sending.name });
 
   function take(files: () => Promise<File[]>): void {
-    if (sending) return;
+    if (sending || disabled) return;
     setProblem(undefined);
     files()
       .then(onFiles)
@@ -53,8 +54,9 @@ export function FileButton({ label, limit, most = 1, sending, onFiles }: Props):
     >
       <Touchable
         aria-busy={Boolean(sending)}
+        disabled={disabled}
         onPress={() => take(() => chooseFiles(limit, most))}
-        style={[styles.zone, isUnderFile && styles.underFile]}
+        style={[styles.zone, isUnderFile && styles.underFile, disabled && styles.disabled]}
       >
         <Summary
           title={stage ?? label}
@@ -79,4 +81,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tealMist,
   },
   underFile: { borderStyle: 'solid', backgroundColor: colors.tealTint },
+  disabled: { opacity: 0.5 },
 });

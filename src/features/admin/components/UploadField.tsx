@@ -1,27 +1,22 @@
-import { Image } from 'expo-image';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { UPLOADS, type UploadKind } from '@domain/admin/uploads';
 import { fileNameOf } from '@domain/file-names';
-import { Field } from '@/components/form/Field';
+import { Field, FieldError } from '@/components/form/Field';
 import type { FieldProps } from '@/components/form/use-zod-form';
-import { IconTile } from '@/components/IconTile';
 import { OrderButtons } from '@/components/OrderButtons';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { serverUrl } from '@/lib/http';
-import { colors, radius, space } from '@/styles';
-import { useFileSender } from '../upload.vm';
+import { Ring } from '@/ui-kit/Progress';
+import { useUploadQueue } from '../upload-queue.vm';
 import { FileButton } from './FileButton';
-
-const ICONS = { document: 'file-document-outline', video: 'play-box-outline' } as const;
+import { FileRow } from './FileRow';
 
 type Props<V extends FieldValues> = FieldProps<V> & {
   kind: UploadKind;
   /** Makes the value a list of up to this many addresses. Without it the value is one address, or null. */
   most?: number;
+  /** Rendered while the field has no pending or uploaded file. */
+  emptyFooter?: ReactNode;
 };
 
 export function UploadField<V extends FieldValues>({
@@ -29,6 +24,7 @@ export function UploadField<V extends FieldValues>({
   name,
   kind,
   most,
+  emptyFooter,
   ...frame
 }: Props<V>): ReactNode {
   const { t } = useTranslation('admin');
@@ -37,8 +33,6 @@ export function UploadField<V extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name });
   const urls: string[] = [value || []].flat();
-  const { sending, send } = useFileSender();
-  const room = (most ?? 1) - urls.length;
   // The list can be rearranged while a slow upload is on its way.
   const latest = useRef(urls);
   useEffect(() => void (latest.current = urls));
@@ -48,32 +42,18 @@ export function UploadField<V extends FieldValues>({
     onChange(most ? next : (next[0] ?? null));
   }
 
-  async function upload(files: File[]): Promise<void> {
-    for (const file of files) {
-      const { url } = await send<{ url: string }>('/admin/files', { kind }, file);
-      change([...latest.current, url]);
-    }
-  }
+  const { pendingFiles, progress, errors, uploadFiles } = useUploadQueue(kind, (url) =>
+    change([...latest.current, url]),
+  );
+  const fileCount = urls.length + pendingFiles.length;
+  const remainingCount = (most ?? 1) - fileCount;
 
   return (
     <Field {...frame} error={error?.message}>
       {urls.map((url, place) => {
         const others = urls.filter((_, other) => other !== place);
         return (
-          <Row key={url} wrap gap="sm" justify="flex-end" style={styles.file}>
-            {kind === 'picture' ? (
-              <Image
-                source={serverUrl(url)}
-                accessibilityLabel=""
-                contentFit="contain"
-                style={styles.thumbnail}
-              />
-            ) : (
-              <IconTile icon={ICONS[kind]} tone="brand" size={44} />
-            )}
-            <Text strong fill numberOfLines={2} style={styles.name}>
-              {fileNameOf(url)}
-            </Text>
+          <FileRow key={url} kind={kind} name={fileNameOf(url)} url={url} isSortable={fileCount > 1}>
             <OrderButtons
               name={fileNameOf(url)}
               place={place}
@@ -81,30 +61,25 @@ export function UploadField<V extends FieldValues>({
               onMove={(to) => change([...others.slice(0, to), url, ...others.slice(to)])}
               onRemove={() => change(others)}
             />
-          </Row>
+          </FileRow>
         );
       })}
-      {room > 0 && (
+      {pendingFiles.map((file, index) => (
+        <FileRow key={index} kind={kind} name={file.name} isSortable={fileCount > 1}>
+          <Ring size={36} fraction={index === 0 ? progress : 0} label={t('upload.progress')} />
+        </FileRow>
+      ))}
+      {remainingCount > 0 && (
         <FileButton
           label={t(`upload.${kind}`)}
           limit={UPLOADS[kind]}
-          sending={sending}
-          most={room}
-          onFiles={upload}
+          disabled={pendingFiles.length > 0}
+          most={remainingCount}
+          onFiles={uploadFiles}
         />
       )}
+      <FieldError message={errors.join('\n')} />
+      {fileCount === 0 && emptyFooter}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  file: {
-    padding: space.sm,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  thumbnail: { width: 56, height: 56, borderRadius: radius.field, backgroundColor: colors.tealMist },
-  name: { minWidth: 120, paddingLeft: space.xs },
-});

@@ -13,28 +13,26 @@ export function VideoField<V extends FieldValues>(field: FieldProps<V>): ReactNo
   const { t } = useTranslation('learning');
   const { value } = useController({ control: field.control, name: field.name }).field;
   const [byAddress, setByAddress] = useState(Boolean(value) && !isUpload(value));
+  const sourceToggle = (
+    <Row>
+      <Chip
+        icon={byAddress ? 'tray-arrow-up' : 'link-variant'}
+        label={t(byAddress ? 'admin.upload' : 'admin.address')}
+        onPress={() => setByAddress(!byAddress)}
+      />
+    </Row>
+  );
+  if (!byAddress) return <UploadField {...field} kind="video" emptyFooter={sourceToggle} />;
   return (
     <Column gap="sm">
-      {byAddress ? (
-        <TextField
-          {...field}
-          inputMode="url"
-          autoCapitalize="none"
-          hint={t('admin.addressHint')}
-          read={(text) => text.trim() || null}
-        />
-      ) : (
-        <UploadField {...field} kind="video" />
-      )}
-      {!value && (
-        <Row>
-          <Chip
-            icon={byAddress ? 'tray-arrow-up' : 'link-variant'}
-            label={t(byAddress ? 'admin.upload' : 'admin.address')}
-            onPress={() => setByAddress(!byAddress)}
-          />
-        </Row>
-      )}
+      <TextField
+        {...field}
+        inputMode="url"
+        autoCapitalize="none"
+        hint={t('admin.addressHint')}
+        read={(text) => text.trim() || null}
+      />
+      {!value && sourceToggle}
     </Column>
   );
 }
