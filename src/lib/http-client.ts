@@ -5,6 +5,9 @@ import { ApiError } from './api-error';
 
 const TIMEOUT_MS = 15_000;
 
+/** Held while a refresh or a sign-in replaces the tokens. */
+export const TOKEN_LOCK = 'refresh';
+
 export type Tokens = Pick<Grant, 'accessToken' | 'refreshToken'>;
 
 export type TokenVault = {
@@ -67,7 +70,7 @@ export function createHttpClient({
 
   /** One refresh at a time. Whoever waited for the lock finds the new token already there. */
   const renew = (accountId: string, stale?: string): Promise<string> =>
-    exclusively('refresh', async () => {
+    exclusively(TOKEN_LOCK, async () => {
       const held = await vault.read();
       if (held && held.accessToken !== stale) return held.accessToken;
       try {

@@ -4,7 +4,8 @@ import { pdfText } from '../support/pdf';
 import { mailsTo, newAccount, openAs, sampleAccount } from './support/accounts';
 import { addClient } from './support/assessing';
 import { downloadBytes } from './support/files';
-import { editGoalsOffline } from './support/sync';
+import { holdNextResponse } from './support/network';
+import { editGoalsOffline, waitUntilSynced } from './support/sync';
 import { button, card, choose, expect, field, SIZES, test } from './support/test';
 
 test('CPD logged offline counts at once, earns a badge and reaches the summary', async ({
@@ -166,4 +167,32 @@ test('a device that is signed out from elsewhere erases its cached records and k
   await field(page, 'Password').fill(me.password);
   await button(page, 'Sign in').click();
   await expect.poll(async () => (await me.get(`/clients/${client.id}`)).goals).toBe('Walk to the letterbox.');
+});
+
+test('a late rejection of the old session does not end a new one', async ({ page }) => {
+  const me = await newAccount();
+  await openAs(page, me);
+  await waitUntilSynced(page);
+  await page.goto('about:blank');
+  await me.delete('/me/devices');
+
+  // Each request made at launch tries one refresh. Routes run in reverse order of registration.
+  const secondRefresh = await holdNextResponse(page, '**/api/auth/refresh');
+  const firstRefresh = await holdNextResponse(page, '**/api/auth/refresh');
+  await page.goto('/');
+  await expect(page.getByRole('link', { name: 'Clients' })).toBeVisible();
+  const deliverFirstRejection = await firstRefresh.received;
+  await deliverFirstRejection();
+  const deliverSecondRejection = await secondRefresh.received;
+
+  await field(page, 'Password').fill(me.password);
+  await button(page, 'Sign in').click();
+  // Long enough for a sign-in that does not wait for the refresh to finish first.
+  await page.waitForTimeout(1000);
+  await deliverSecondRejection();
+
+  const client = await addClient(me);
+  await page.getByRole('link', { name: 'Clients' }).click();
+  await page.reload();
+  await expect(page.getByText(client.displayName).first()).toBeVisible();
 });

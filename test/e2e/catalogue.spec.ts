@@ -4,6 +4,7 @@ import { newAccount, openAs, sampleAccount } from './support/accounts';
 import { addClient, store } from './support/assessing';
 import { createDealerApplicant, createVerifiedDealer, findSampleWheelchair } from './support/dealers';
 import { downloadFrom } from './support/files';
+import { holdNextResponse } from './support/network';
 import { atPhoneAndDesktop, button, choose, expect, field, test } from './support/test';
 
 const PRICE_WITHHELD = 'Pricing for registered dealers';
@@ -68,9 +69,15 @@ test('an applicant sees prices after verification without signing in again', asy
   await expect(page.getByText('AUD ex GST').first()).toBeVisible();
 });
 
-test('revocation removes prices from an open app', async ({ page }) => {
+test('revocation removes prices from an open app, even with an older profile request in flight', async ({
+  page,
+}) => {
   const dealer = await createVerifiedDealer();
   await openSampleWheelchair(page, dealer);
+  await expect(page.getByRole('main')).toContainText('$1,185.00');
+  const staleProfile = await holdNextResponse(page, '**/api/me');
+  await page.reload();
+  await staleProfile.received;
   await expect(page.getByRole('main')).toContainText('$1,185.00');
 
   const admin = await sampleAccount('admin');

@@ -1,6 +1,8 @@
 import type { Grant } from '@domain/accounts/credentials';
 import type { Preferences, Profile, User } from '@domain/accounts/user';
 import { deliverSignOut, http } from '@/lib/http';
+import { TOKEN_LOCK } from '@/lib/http-client';
+import { exclusively } from '@/lib/locks';
 import { beginSession, forgetSession, rememberUser } from '@/lib/session';
 import { oweSignOut, settleSignOut } from '@/lib/sign-out-notice';
 import { tokenVault } from '@/lib/token-vault';
@@ -14,7 +16,11 @@ export async function requestCode({ route, ...body }: CodeRequest): Promise<void
 export async function signInWith(route: 'signin' | 'verify' | 'reset', body: object): Promise<void> {
   // Sent later, it would end the session that is about to begin.
   await settleSignOut(http);
-  await beginSession(await http.post<Grant>(`/auth/${route}`, body));
+  // Waits for any refresh of the previous session, whose late 401 would end the new one.
+  await exclusively(TOKEN_LOCK, async () => {
+    const { data } = await http.send<Grant>({ method: 'POST', url: `/auth/${route}`, data: body });
+    await beginSession(data);
+  });
 }
 
 /** Signs out here at once and tells the server without waiting for it. Records on the device are left alone. */
@@ -32,7 +38,8 @@ async function remembered(call: Promise<User>): Promise<User> {
   return user;
 }
 
-export const fetchMe = (): Promise<User> => remembered(http.get('/me'));
+export const fetchMe = ({ signal }: { signal: AbortSignal }): Promise<User> =>
+  remembered(http.request({ url: '/me', signal }));
 
 export const saveProfile = (profile: Profile): Promise<User> => remembered(http.put('/me', profile));
 

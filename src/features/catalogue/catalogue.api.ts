@@ -20,7 +20,8 @@ export function useProducts(): UseQueryResult<Product[]> {
   const { seesPrices } = usePricing();
   const queries = useQueryClient();
   // The catalogue is too large to fetch for every screen, but who may see its prices is cheap to ask.
-  useEffect(() => void queries.invalidateQueries({ queryKey: ['me'] }, { cancelRefetch: false }), [queries]);
+  // A reset aborts a request in flight, which an invalidation could reuse although its answer is stale.
+  useEffect(() => void queries.resetQueries({ queryKey: ['me'], exact: true }), [queries]);
   return useKeptQuery({
     queryKey: productsKey(seesPrices),
     queryFn: async () =>
