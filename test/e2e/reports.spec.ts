@@ -100,6 +100,7 @@ test('a draft saves and previews as it is typed, takes a product, and carries no
   await openAs(page, account, '/reports');
   await button(page, 'Write a report').click();
   await page.getByRole('button', { name: /^Mere Ōtaki/ }).click();
+  await expect(preview(page)).toContainText('Draft, not issued');
 
   await page.getByRole('radio', { name: 'NZ funders' }).click();
   await button(page, 'Function: Empty').click();
