@@ -1,5 +1,6 @@
-import { openAs, sampleAccount } from '../support/accounts';
-import { answer, complete, finalScore, section } from '../support/assessing';
+import { templateBody } from '../../support/bodies';
+import { newAccount, openAs, sampleAccount } from '../support/accounts';
+import { answer, complete, finalScore, section, store } from '../support/assessing';
 import { button, expect, field } from '../support/test';
 import { tour } from '../support/tour';
 
@@ -91,4 +92,12 @@ tour('instrument wording', async ({ page, look }) => {
   await openAs(page, await sampleAccount('admin'), '/admin/wording?tool=braden');
   await expect(field(page, 'Licence statement')).toBeVisible();
   await look('admin-wording');
+});
+
+tour('a saved template', async ({ page, look }) => {
+  const account = await newAccount();
+  const template = await store(account, 'templates', templateBody());
+  await openAs(page, account, `/templates/${template.id}`);
+  await expect(field(page, 'Title')).toHaveValue('Seating check');
+  await look('template-editor');
 });

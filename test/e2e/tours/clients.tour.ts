@@ -46,4 +46,7 @@ tour('an empty account', async ({ page, look }) => {
   await look('home-empty');
   await page.getByRole('link', { name: 'Clients' }).click();
   await look('clients-empty');
+  await button(page, 'Add client').first().click();
+  await expect(page).toHaveURL(/clients\/new/);
+  await look('client-new');
 });
