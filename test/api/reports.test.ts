@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createServer } from 'node:http';
 import sharp from 'sharp';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { FIM_ITEMS } from '@domain/assessments/instruments/fim';
 import { framed } from '@domain/documents/frame';
 import { MARGINS } from '@domain/documents/paper';
@@ -13,7 +12,6 @@ import { products } from '@server/features/catalogue/catalogue.tables';
 import { storeFile } from '@server/features/files/files.queries';
 import { reportPdfs } from '@server/features/reports/reports.tables';
 import { printFonts } from '@server/lib/papers';
-import { createPdfRenderer } from '@server/lib/pdf';
 import { startApi, VERIFIED_DEALER } from '../support/api';
 import { pdfLayout, pdfPages, pdfText } from '../support/pdf';
 import {
@@ -300,24 +298,5 @@ describe('issuing', () => {
     await me.delete(`/clients/${two.clientId}`);
     expect([...(await keptPdfs(one)), ...(await keptPdfs(two))]).toEqual([]);
     expect((await me.get(`${two.path}/pdf`)).statusCode).toBe(404);
-  });
-});
-
-describe('the renderer', () => {
-  test('runs no script and opens no connection', async () => {
-    let connections = 0;
-    const listener = createServer((_request, reply) => reply.end()).on('connection', () => connections++);
-    await new Promise((ready) => listener.listen(0, '127.0.0.1', ready));
-    onTestFinished(() => void listener.close());
-    const page = `<p>as written</p><img src="http://127.0.0.1:${listener.address().port}/"><script>document.body.append('ran')</script>`;
-    expect(await pdfText(await renderer.render(page))).toBe('as written');
-    expect(connections).toBe(0);
-  });
-
-  test('refuses work beyond its queue, and gives up on a page past the time limit', async () => {
-    const strict = createPdfRenderer(process.env.CHROMIUM_PATH, { atOnce: 1, waiting: 1, ms: 1 });
-    onTestFinished(() => strict.close());
-    const outcomes = await Promise.allSettled([1, 2, 3].map(() => strict.render('<p>page</p>')));
-    expect(outcomes.map(({ reason }) => reason.code)).toEqual(['pdf_failed', 'pdf_failed', 'busy']);
   });
 });

@@ -196,3 +196,12 @@ test('a late rejection of the old session does not end a new one', async ({ page
   await page.reload();
   await expect(page.getByText(client.displayName).first()).toBeVisible();
 });
+
+test('the badge count has no total until the courses load', async ({ page }) => {
+  const courses = await holdNextResponse(page, '**/api/courses*');
+  await openAs(page, await newAccount(), '/cpd');
+  await expect(page.getByText('0 earned', { exact: true })).toBeVisible();
+  const deliverCourses = await courses.received;
+  await deliverCourses();
+  await expect(page.getByText(/^0 of \d+ earned$/)).toBeVisible();
+});

@@ -187,6 +187,7 @@ atPhoneAndDesktop(() => {
       { name: 'side view with the footplates and both armrests removed.png', buffer },
     ]);
     await expect(getUploadProgress(page).first()).toBeVisible();
+    await expect(page.getByRole('main')).toContainText(/Uploading, \d+%.*Waiting/);
     const documentButton = card(page, 'Upload a document');
     const initialBox = await documentButton.boundingBox();
 

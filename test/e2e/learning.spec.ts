@@ -1,9 +1,11 @@
+import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { randomUUID } from 'node:crypto';
 import { VIDEO_FILE } from '../../dev/samples/learning/video/shots';
 import { courseEdit, webinarEdit } from '../support/learning';
 import { pdfText } from '../support/pdf';
 import { newAccount, openAs, sampleAccount } from './support/accounts';
-import { downloadBytes } from './support/files';
+import { downloadBytes, giveFile } from './support/files';
 import { button, card, choose, expect, field, heading, SIZES, test } from './support/test';
 
 const POSTURE = 'Foundations of seated posture';
@@ -13,9 +15,8 @@ const agree = (page, action) => button(page.getByRole('dialog'), action).click()
 const courseNamed = async (account, name) =>
   (await account.get('/courses')).items.find(({ title }) => title === name);
 
-async function upload(page, control, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
-  await chooser.setFiles(file);
+async function upload(page, label, path) {
+  await giveFile(page, label, basename(path), await readFile(path));
   await expect(page.getByRole('button', { name: /^Remove .*\.(mp4|webp)$/ }).last()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Upload progress' })).toHaveCount(0);
 }
@@ -97,7 +98,7 @@ test('an admin writes, edits and retires a course, and a clinician keeps their p
   await button(page, 'Add course').click();
   await field(page, 'Title').fill(title);
   await field(page, 'CPD hours').fill('1,5');
-  await upload(page, card(page, 'Upload a picture'), 'assets/icon.png');
+  await upload(page, 'Upload a picture', 'assets/icon.png');
   await page.getByRole('switch', { name: 'Published' }).click();
   await field(page, 'Lesson title').fill('Heels');
   await field(page, 'Text').fill('Keep them **clear** of the <bed>.');
@@ -177,7 +178,7 @@ test('an admin schedules, moves, runs and publishes a webinar, and a clinician i
 
   await button(page, 'Edit').click();
   await field(page, 'Start time').fill('4 pm');
-  await upload(page, card(page, 'Upload a video'), VIDEO_FILE);
+  await upload(page, 'Upload a video', VIDEO_FILE);
   await button(page, 'Save').click();
   await button(page, 'Go live').click();
   await agree(page, 'Go live');

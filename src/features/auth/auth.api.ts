@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { Grant } from '@domain/accounts/credentials';
 import type { Preferences, Profile, User } from '@domain/accounts/user';
 import { deliverSignOut, http } from '@/lib/http';
@@ -40,6 +41,10 @@ async function remembered(call: Promise<User>): Promise<User> {
 
 export const fetchMe = ({ signal }: { signal: AbortSignal }): Promise<User> =>
   remembered(http.request({ url: '/me', signal }));
+
+/** Resets the query, because an invalidation could reuse a request in flight whose response is stale. */
+export const refetchMe = (queryClient: QueryClient): Promise<void> =>
+  queryClient.resetQueries({ queryKey: ['me'] });
 
 export const saveProfile = (profile: Profile): Promise<User> => remembered(http.put('/me', profile));
 

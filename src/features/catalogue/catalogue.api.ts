@@ -6,6 +6,7 @@ import type { Product } from '@domain/catalogue/product';
 import { ApiError } from '@/lib/api-error';
 import { http } from '@/lib/http';
 import { useKeptQuery } from '@/lib/sync';
+import { refetchMe } from '../auth/auth.api';
 import { productsKey, usePricing } from './pricing';
 
 const FRESH_FOR_MS = 60_000;
@@ -20,8 +21,7 @@ export function useProducts(): UseQueryResult<Product[]> {
   const { seesPrices } = usePricing();
   const queries = useQueryClient();
   // The catalogue is too large to fetch for every screen, but who may see its prices is cheap to ask.
-  // A reset aborts a request in flight, which an invalidation could reuse although its answer is stale.
-  useEffect(() => void queries.resetQueries({ queryKey: ['me'], exact: true }), [queries]);
+  useEffect(() => void refetchMe(queries), [queries]);
   return useKeptQuery({
     queryKey: productsKey(seesPrices),
     queryFn: async () =>

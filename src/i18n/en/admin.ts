@@ -39,6 +39,8 @@ export const admin = {
     sending: 'Sending {{name}}',
     checking: 'Checking {{name}}',
     progress: 'Upload progress',
+    sent: 'Uploading, {{percent}}%',
+    queued: 'Waiting',
     failed: '{{name}}: {{reason}}',
     pending: 'A file is still uploading. Save when it has finished.',
     tooMany_one: 'There is room for only one file.',

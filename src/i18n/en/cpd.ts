@@ -49,6 +49,7 @@ export const cpd = {
   badges: {
     title: 'Badges',
     count: '{{earned}} of {{all}} earned',
+    earnedCount: '{{earned}} earned',
     earned: 'Earned {{day}}',
     hours: '{{done}} of {{of}} h',
     lessons: '{{done}} of {{of}} lessons',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { UploadKind } from '@domain/admin/uploads';
 import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { serverUrl } from '@/lib/http';
 import { colors, radius, space, TOUCH_TARGET } from '@/styles';
@@ -20,13 +20,15 @@ type Props = {
   name: string;
   /** Undefined until the upload finishes. */
   url?: string;
+  /** Replaces the name's second line while the file is pending. */
+  status?: string;
   /** Reserves the width of the move buttons, so pending and uploaded rows wrap at the same width. */
   isSortable: boolean;
   children: ReactNode;
 };
 
 /** A pending or uploaded file. Both have the same height, so a finished upload causes no layout shift. */
-export function FileRow({ kind, name, url, isSortable, children }: Props): ReactNode {
+export function FileRow({ kind, name, url, status, isSortable, children }: Props): ReactNode {
   return (
     <Row wrap gap="sm" justify="flex-end" style={styles.row}>
       {kind === 'picture' && url ? (
@@ -34,9 +36,16 @@ export function FileRow({ kind, name, url, isSortable, children }: Props): React
       ) : (
         <IconTile icon={ICONS[kind]} tone="brand" size={kind === 'picture' ? THUMBNAIL_SIZE : 44} />
       )}
-      <Text strong fill quiet={!url} numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
+      <Column fill gap="none" style={styles.name}>
+        <Text strong numberOfLines={status ? 1 : 2}>
+          {name}
+        </Text>
+        {status !== undefined && (
+          <Text variant="caption" quiet>
+            {status}
+          </Text>
+        )}
+      </Column>
       <Row justify="flex-end" style={[styles.actions, isSortable && styles.sortableActions]}>
         {children}
       </Row>

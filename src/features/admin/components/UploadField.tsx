@@ -65,7 +65,15 @@ export function UploadField<V extends FieldValues>({
         );
       })}
       {pendingFiles.map((file, index) => (
-        <FileRow key={index} kind={kind} name={file.name} isSortable={fileCount > 1}>
+        <FileRow
+          key={index}
+          kind={kind}
+          name={file.name}
+          status={
+            index === 0 ? t('upload.sent', { percent: Math.floor(progress * 100) }) : t('upload.queued')
+          }
+          isSortable={fileCount > 1}
+        >
           <Ring size={36} fraction={index === 0 ? progress : 0} label={t('upload.progress')} />
         </FileRow>
       ))}

@@ -41,10 +41,13 @@ function Badge({ badge: { code, name, earnedOn, progress } }: { badge: ShelvedBa
 
 export function BadgeShelf({ entries, shown }: { entries: Entry[]; shown: Standing }): ReactNode {
   const { t } = useTranslation('cpd', { keyPrefix: 'badges' });
-  const badges = badgeShelf(entries, shown, useCourses().data ?? []);
+  const courses = useCourses().data;
+  const badges = badgeShelf(entries, shown, courses ?? []);
   const earned = badges.filter(({ earnedOn }) => earnedOn).length;
+  // The total includes course badges, so it is unknown until the courses load.
+  const countLabel = t(courses ? 'count' : 'earnedCount', { earned, all: badges.length });
   return (
-    <Card title={t('title')} action={<Pill label={t('count', { earned, all: badges.length })} />}>
+    <Card title={t('title')} action={<Pill label={countLabel} />}>
       <Grid min={96} most={4}>
         {badges.map((badge) => (
           <Badge key={badge.key} badge={badge} />

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Unread } from '@domain/notifications/notification';
 import { toast } from '@/components/toast';
+import { refetchMe } from '@/features/auth/auth.api';
 import { useCovered } from '@/lib/covered';
 import { INBOX_KEY, useUnread } from '../notifications.api';
 import { usePushGateway } from '../push.vm';
@@ -22,7 +23,7 @@ export function InboxWatcher(): null {
   const onChange = useEffectEvent((before: Unread, { count, newest }: Unread) => {
     void queries.invalidateQueries({ queryKey: INBOX_KEY });
     // The notification may report a change of dealer status.
-    void queries.invalidateQueries({ queryKey: ['me'] });
+    void refetchMe(queries);
     if (newest && count > before.count && !covered) toast.note(t('arrived', { title: newest.title }));
   });
 
